@@ -1,0 +1,4 @@
+<resources>
+    <color name="brand">#15803D</color>
+    <color name="accent">#15803D</color>
+</resources>
