@@ -32,7 +32,7 @@ export interface KeepAwakeService {
 export interface DeviceLocale {
   /** ISO 639 language code, such as `de`. */
   languageCode: string;
-  /** ISO 3166 region code, such as `CH`; empty when the locale has none. */
+  /** ISO 3166 or UN M49 region code, such as `CH` or `419`; empty when the locale has none. */
   regionCode: string;
 }
 
