@@ -5,7 +5,7 @@ import { FORMAT_VERSION, keys } from './keys';
 /** Older Android versions bind at most 999 parameters in one query. */
 const BATCH_SIZE = 500;
 
-function splitIntoBatches(storageKeys: string[]): string[][] {
+export function splitIntoBatches(storageKeys: string[]): string[][] {
   return Array.from({ length: Math.ceil(storageKeys.length / BATCH_SIZE) }, (_, index) =>
     storageKeys.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
   );

@@ -33,6 +33,21 @@ export class PersistAdapter implements Storage {
     }
     this.valuesByKey.set(key, value);
     this.database.stage(key, value);
+    await this.writeStagedValues();
+  }
+
+  removeItem(key: string): Promise<void> {
+    return this.database.enqueue(() => this.database.remove([key]));
+  }
+
+  /** Repeats a refused write. redux-persist itself writes only after a change. */
+  async retryRefusedWrite(): Promise<void> {
+    if (this.isFailureReported) {
+      await this.writeStagedValues();
+    }
+  }
+
+  private async writeStagedValues(): Promise<void> {
     try {
       await this.database.enqueue(() => this.database.write({}));
       this.isFailureReported = false;
@@ -43,9 +58,5 @@ export class PersistAdapter implements Storage {
         this.onWriteError(error);
       }
     }
-  }
-
-  removeItem(key: string): Promise<void> {
-    return this.database.enqueue(() => this.database.remove([key]));
   }
 }

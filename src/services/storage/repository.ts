@@ -8,7 +8,7 @@ import type {
   SalesEvent,
   Seller,
 } from '../../domain/types';
-import type { Database } from './database';
+import { splitIntoBatches, type Database } from './database';
 import { keys } from './keys';
 import { readSales, rebuildSummary, type LoadedSales } from './saleRecords';
 import {
@@ -136,19 +136,27 @@ export class Repository {
     return this.database.write({ [this.getEventKey(eventId)]: createTombstone(eventId) });
   }
 
-  /** Removes a deleted event's keys, highest number first, so an interruption leaves no gap. */
+  /**
+   * Removes a deleted event's keys, highest number first, so an interruption leaves no gap. Call it
+   * outside the queue: each storage call is its own task, so a large event delays no sale.
+   */
   async purgeEvent(eventId: string): Promise<void> {
+    const { database } = this;
+    const read = (batch: string[]) => database.enqueue(() => database.read(batch));
+    const remove = (batch: string[]) => database.enqueue(() => database.remove(batch));
+
     for (const getRecordKey of [keys.sale, keys.payout]) {
       const getKey = (recordNumber: number) => getRecordKey(eventId, recordNumber);
-      const { length } = await readSequence(this.database, getKey);
-      await this.database.remove(getSequenceKeys(getKey, length).reverse());
+      const { length } = await readSequence({ read }, getKey);
+      for (const batch of splitIntoBatches(getSequenceKeys(getKey, length).reverse())) {
+        await remove(batch);
+      }
     }
-    await this.database.remove(
+    await remove(
       [keys.summary, keys.sellers, keys.quickItems, keys.cashCounts].map(getKey => getKey(eventId)),
     );
-    await this.database.write({
-      [this.getEventKey(eventId)]: { ...createTombstone(eventId), purged: true },
-    });
+    const tombstone = { ...createTombstone(eventId), purged: true };
+    await database.enqueue(() => database.write({ [this.getEventKey(eventId)]: tombstone }));
   }
 
   saveSellers(eventId: string, sellers: Seller[]): Promise<void> {
@@ -233,8 +241,9 @@ export class Repository {
   }
 }
 
+/** Searches from the end, because a deleted payout's ID can be recorded again under a later key. */
 function getRecordNumber(ids: (string | null)[], id: string): number {
-  const index = ids.indexOf(id);
+  const index = ids.lastIndexOf(id);
   if (index === -1) {
     throw new RangeError(`No stored record has id ${id}`);
   }

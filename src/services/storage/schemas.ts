@@ -157,6 +157,7 @@ export function isSale(
   const sale = value as Unchecked<Sale>;
   return (
     typeof sale?.id === 'string' &&
+    typeof sale.eventId === 'string' &&
     sale.number === saleNumber &&
     isTimestamp(sale.createdAt) &&
     (sale.editedAt === null || isTimestamp(sale.editedAt)) &&

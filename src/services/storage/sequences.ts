@@ -14,7 +14,7 @@ export function getSequenceKeys(getKey: GetSequenceKey, length: number, offset =
  * value, returned as `null`, does not hide the records after it.
  */
 export async function readSequence(
-  database: Database,
+  database: Pick<Database, 'read'>,
   getKey: GetSequenceKey,
 ): Promise<(string | null)[]> {
   const values: (string | null)[] = [];

@@ -5,11 +5,18 @@ export type LaunchStatus = 'loading' | 'ready' | 'failed' | 'newerFormat';
 
 interface LaunchState {
   status: LaunchStatus;
+  /** True while a launch is running and after one has succeeded. */
+  isStarted: boolean;
   unreadableEventCount: number;
   isCartLost: boolean;
 }
 
-const initialState: LaunchState = { status: 'loading', unreadableEventCount: 0, isCartLost: false };
+const initialState: LaunchState = {
+  status: 'loading',
+  isStarted: false,
+  unreadableEventCount: 0,
+  isCartLost: false,
+};
 
 export const launchSlice = createSlice({
   name: 'launch',
@@ -17,6 +24,7 @@ export const launchSlice = createSlice({
   reducers: {
     launchStatusChanged(state, action: PayloadAction<LaunchStatus>) {
       state.status = action.payload;
+      state.isStarted = action.payload === 'loading' || action.payload === 'ready';
     },
     cartLost(state) {
       state.isCartLost = true;

@@ -6,9 +6,11 @@ interface SaleEntryState {
   draft: Cart | null;
   /** The checkout cart is locked while this is above 0. */
   pendingSaleCount: number;
+  /** The seller whose deletion is being written; carts refuse new lines for them. */
+  deletingSellerId: string | null;
 }
 
-const initialState: SaleEntryState = { draft: null, pendingSaleCount: 0 };
+const initialState: SaleEntryState = { draft: null, pendingSaleCount: 0, deletingSellerId: null };
 
 export const saleEntrySlice = createSlice({
   name: 'saleEntry',
@@ -23,7 +25,11 @@ export const saleEntrySlice = createSlice({
     saleSettled(state) {
       state.pendingSaleCount -= 1;
     },
+    deletingSellerChanged(state, action: PayloadAction<string | null>) {
+      state.deletingSellerId = action.payload;
+    },
   },
 });
 
-export const { draftChanged, saleSubmitted, saleSettled } = saleEntrySlice.actions;
+export const { draftChanged, saleSubmitted, saleSettled, deletingSellerChanged } =
+  saleEntrySlice.actions;

@@ -27,7 +27,9 @@ export const changeCart =
     }
     const current = transform(previous);
     const sellersById = selectSellersById(state);
-    if (!current.lines.every(line => sellersById.has(line.sellerId))) {
+    const hasSeller = ({ sellerId }: LineValues) =>
+      sellersById.has(sellerId) && sellerId !== state.saleEntry.deletingSellerId;
+    if (!current.lines.every(hasSeller)) {
       throw new ValidationError({ code: 'sellerMissing' });
     }
     dispatch(

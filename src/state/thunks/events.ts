@@ -102,8 +102,8 @@ export const setEventArchived = (eventId: string, archived: boolean) =>
 /** Removes the keys of a deleted event. A failure is ignored, because the next launch retries. */
 export const purgeEvent =
   (eventId: string): AppThunk<Promise<void>> =>
-  (_dispatch, _getState, { database, repository }) =>
-    database.enqueue(() => repository.purgeEvent(eventId)).catch(() => undefined);
+  (_dispatch, _getState, { repository }) =>
+    repository.purgeEvent(eventId).catch(() => undefined);
 
 export const deleteEvent = (eventId: string) =>
   enqueueMutation(async ({ dispatch, repository }) => {

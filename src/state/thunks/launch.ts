@@ -28,10 +28,13 @@ const discardStaleCarts = (): AppThunk => (dispatch, getState) => {
   }
 };
 
-/** Loads the settings, carts and event overviews. It can be dispatched again after a failure. */
+/** Loads the settings, carts and event overviews. It has no effect while loading or once loaded. */
 export const launchApp =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { database, repository, persistAdapter, startPersistence }) => {
+    if (getState().launch.isStarted) {
+      return;
+    }
     dispatch(launchStatusChanged('loading'));
     let catalog;
     try {
@@ -57,7 +60,10 @@ export const launchApp =
     catalog.unpurgedEventIds.forEach(eventId => void dispatch(purgeEvent(eventId)));
   };
 
+/** Writes changed carts and settings now, and retries a write of them that was refused. */
 export const flushPersistedState =
   (): AppThunk<Promise<void>> =>
-  (_dispatch, _getState, { flushPersistence }) =>
-    flushPersistence();
+  async (_dispatch, _getState, { flushPersistence, persistAdapter }) => {
+    await flushPersistence();
+    await persistAdapter.retryRefusedWrite();
+  };

@@ -15,6 +15,7 @@ import { throwIfInvalid } from '../../domain/validation';
 import { selectOpenOverview, selectSellersById } from '../selectors/openEvent';
 import { selectSellerDeletionIssue } from '../selectors/sellerDeletion';
 import { sellersSaved } from '../slices/events';
+import { deletingSellerChanged } from '../slices/saleEntry';
 import { enqueueEventMutation, type MutationContext } from './mutation';
 
 async function writeSellers(context: MutationContext, eventId: string, sellers: Seller[]) {
@@ -77,9 +78,11 @@ export const deleteSeller = (sellerId: string) =>
     const state = context.getState();
     throwIfInvalid(selectSellerDeletionIssue(state, sellerId));
     const { sellers } = selectOpenOverview(state);
-    await writeSellers(
-      context,
-      eventId,
-      sellers.filter(seller => seller.id !== sellerId),
-    );
+    const otherSellers = sellers.filter(seller => seller.id !== sellerId);
+    context.dispatch(deletingSellerChanged(sellerId));
+    try {
+      await writeSellers(context, eventId, otherSellers);
+    } finally {
+      context.dispatch(deletingSellerChanged(null));
+    }
   });
