@@ -1,0 +1,33 @@
+import { createFileName, escapeFormula, serializeCsv } from './csv';
+
+it.each(['=1+1', '=1+1\nx', '+1', '-1', '@SUM(A1)'])('prefixes %j with an apostrophe', text => {
+  expect(escapeFormula(text)).toBe(`'${text}`);
+});
+
+it('leaves an operator inside the text alone', () => {
+  expect(escapeFormula('T-shirt')).toBe('T-shirt');
+});
+
+it('starts with a byte order mark and separates rows with CRLF', () => {
+  expect(serializeCsv(['A', 'B'], [[1, 'é']])).toBe('\uFEFFA,B\r\n1,é');
+});
+
+it('keeps text with a quote and a comma in one cell', () => {
+  expect(serializeCsv(['A'], [['12" pan, red']])).toBe('\uFEFFA\r\n"12"" pan, red"');
+});
+
+it.each([
+  ['Spring Sale', 'Spring-Sale_2027-05-16.csv'],
+  ['Sale 6/7 #2', 'Sale-6-7-2_2027-05-16.csv'],
+  ['Flohmarkt Köln', 'Flohmarkt-Köln_2027-05-16.csv'],
+  ['🎉🧸', 'event_2027-05-16.csv'],
+  ['../?%', 'event_2027-05-16.csv'],
+])('names the file of the event %s %s', (eventName, expected) => {
+  expect(createFileName([eventName], '2027-05-16')).toBe(expected);
+});
+
+it('keeps a file name within 255 bytes', () => {
+  const fileName = createFileName(['𠮷'.repeat(40), '𠮷'.repeat(60)], '2027-05-16');
+
+  expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
+});
