@@ -2,7 +2,7 @@ import { filterByDay, groupByDay } from './dates';
 import { sumSales, type DayTotal } from './dayTotals';
 import { scaleHalfUp } from './money';
 import { sumEarningsBySeller } from './summary';
-import { cacheByText, toComparisonKey } from './text';
+import { toComparisonKey } from './text';
 import type { AmountsBySellerId, DayFilter, LocalDate, Sale, SaleLine, Seller } from './types';
 
 const TOP_ITEM_COUNT = 10;
@@ -17,18 +17,18 @@ export interface SellerTotal {
 /** Returns one total for each of `sellers`, in the same order. */
 export function calculateSellerTotals(sales: Sale[], sellers: Seller[]): SellerTotal[] {
   const totalsById = new Map(
-    sellers.map(seller => [seller.id, { seller, saleCount: 0, earningsMinor: 0, lastSaleId: '' }]),
+    sellers.map(seller => [seller.id, { seller, saleCount: 0, earningsMinor: 0, lastSaleIndex: -1 }]),
   );
-  for (const sale of sales) {
+  sales.forEach((sale, saleIndex) => {
     for (const line of sale.lines) {
       const total = totalsById.get(line.sellerId);
       if (total) {
         total.earningsMinor += line.lineTotalMinor;
-        total.saleCount += total.lastSaleId === sale.id ? 0 : 1;
-        total.lastSaleId = sale.id;
+        total.saleCount += total.lastSaleIndex === saleIndex ? 0 : 1;
+        total.lastSaleIndex = saleIndex;
       }
     }
-  }
+  });
   return Array.from(totalsById.values(), ({ seller, saleCount, earningsMinor }) => ({
     seller,
     saleCount,
@@ -45,19 +45,30 @@ export interface ItemTotal {
 
 /** Groups `lines` by case-insensitive description, in order of first occurrence. */
 export function calculateItemTotals(lines: SaleLine[]): ItemTotal[] {
-  const getKey = cacheByText(toComparisonKey);
   const totalsByKey = new Map<string, ItemTotal>();
+  // Each distinct spelling is normalized once.
+  const totalsByDescription = new Map<string, ItemTotal>();
   for (const { description, quantity, lineTotalMinor } of lines) {
-    const key = getKey(description);
-    const total = totalsByKey.get(key);
-    if (total) {
-      total.quantity += quantity;
-      total.revenueMinor += lineTotalMinor;
-    } else {
-      totalsByKey.set(key, { description, quantity, revenueMinor: lineTotalMinor });
+    let total = totalsByDescription.get(description);
+    if (!total) {
+      const key = toComparisonKey(description);
+      total = totalsByKey.get(key) ?? { description, quantity: 0, revenueMinor: 0 };
+      totalsByKey.set(key, total);
+      totalsByDescription.set(description, total);
     }
+    total.quantity += quantity;
+    total.revenueMinor += lineTotalMinor;
   }
   return [...totalsByKey.values()];
+}
+
+/** Equals `sales.flatMap(sale => sale.lines)`, which is several times slower without a JIT. */
+function collectLines(sales: Sale[]): SaleLine[] {
+  const lines: SaleLine[] = [];
+  for (const sale of sales) {
+    lines.push(...sale.lines);
+  }
+  return lines;
 }
 
 export interface DayRevenue extends DayTotal {
@@ -83,7 +94,7 @@ export function calculateReport(allSales: Sale[], sellers: Seller[], day: DayFil
     sellerTotals: calculateSellerTotals(sales, sellers)
       .filter(total => total.saleCount > 0 || !total.seller.hidden)
       .sort((a, b) => b.earningsMinor - a.earningsMinor),
-    topItems: calculateItemTotals(sales.flatMap(sale => sale.lines))
+    topItems: calculateItemTotals(collectLines(sales))
       .sort((a, b) => b.quantity - a.quantity || b.revenueMinor - a.revenueMinor)
       .slice(0, TOP_ITEM_COUNT),
     days: groupByDay(sales).map(({ date, records }) => ({
