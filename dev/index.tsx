@@ -1,0 +1,13 @@
+// The entry point of the browser preview. docs/development.md lists its query parameters.
+import { AppRegistry } from 'react-native';
+import { App } from '../src/app/App';
+import { createBrowserServices } from './browserServices';
+
+const services = createBrowserServices(new URLSearchParams(window.location.search));
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent('Preview', () => Root);
+AppRegistry.runApplication('Preview', { rootTag: document.getElementById('root') });

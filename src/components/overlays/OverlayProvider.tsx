@@ -1,0 +1,75 @@
+import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { MOTION_DURATION_MS } from '../../theme/metrics';
+
+/** Shows the sheet or dialog that `render` returns, until it calls `close`. */
+type ShowOverlay = (render: (close: () => void) => ReactNode) => void;
+
+interface Overlay {
+  id: number;
+  element: ReactNode;
+  isClosing: boolean;
+}
+
+const ShowOverlayContext = createContext<ShowOverlay | null>(null);
+
+/** True while an overlay plays its exit animation. It receives no input during that time. */
+export const IsClosingContext = createContext(false);
+
+export function useShowOverlay(): ShowOverlay {
+  const showOverlay = useContext(ShowOverlayContext);
+  if (!showOverlay) {
+    throw new Error('useShowOverlay must be called inside OverlayProvider');
+  }
+  return showOverlay;
+}
+
+/**
+ * Stacks sheets and dialogs above `children`, in the same view tree. Unlike `Modal`, they can open
+ * while another is closing and stay beneath toasts, and their state does not re-render the screen.
+ */
+export function OverlayProvider({ children }: { children: ReactNode }) {
+  const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const lastId = useRef(0);
+
+  const showOverlay = useCallback<ShowOverlay>(render => {
+    const id = ++lastId.current;
+    const close = () => {
+      Keyboard.dismiss();
+      setOverlays(current =>
+        current.map(overlay => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
+      );
+      setTimeout(
+        () => setOverlays(current => current.filter(overlay => overlay.id !== id)),
+        MOTION_DURATION_MS,
+      );
+    };
+    const element = render(close);
+    Keyboard.dismiss();
+    setOverlays(current => [...current, { id, element, isClosing: false }]);
+  }, []);
+
+  const topOverlay = overlays.filter(overlay => !overlay.isClosing).at(-1);
+  return (
+    <ShowOverlayContext value={showOverlay}>
+      <View collapsable={false} aria-hidden={topOverlay !== undefined} style={styles.content}>
+        {children}
+      </View>
+      {overlays.map(overlay => (
+        <View
+          key={overlay.id}
+          collapsable={false}
+          aria-hidden={overlay !== topOverlay}
+          style={[StyleSheet.absoluteFill, overlay.isClosing && styles.closing]}
+        >
+          <IsClosingContext value={overlay.isClosing}>{overlay.element}</IsClosingContext>
+        </View>
+      ))}
+    </ShowOverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+});

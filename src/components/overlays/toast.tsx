@@ -1,0 +1,91 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { radius, shadows, sizes, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { TextButton } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { joinLabel } from '../ui/Touchable';
+
+const TONE_ICONS = {
+  success: { name: 'check-circle', color: 'inversePrimary' },
+  info: { name: 'information', color: 'onInverse' },
+  error: { name: 'alert-circle', color: 'inverseError' },
+} as const;
+
+const SUCCESS_VISIBILITY_MS = 3000;
+const DEFAULT_VISIBILITY_MS = 5000;
+
+export interface ToastOptions {
+  tone: keyof typeof TONE_ICONS;
+  message: string;
+  detail?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(options: ToastOptions): void {
+  const visibilityTime = options.tone === 'success' ? SUCCESS_VISIBILITY_MS : DEFAULT_VISIBILITY_MS;
+  Toast.show({ type: 'app', props: options, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(joinLabel(options.message, options.detail));
+}
+
+function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) {
+  const styles = useStyles();
+  const { tone, message, detail, action } = props;
+  return (
+    <View
+      role="status"
+      aria-hidden={!isVisible}
+      // Without an action, taps pass through to the header beneath.
+      style={[styles.toast, { pointerEvents: isVisible && action ? 'auto' : 'none' }]}
+    >
+      <Icon {...TONE_ICONS[tone]} />
+      <View style={styles.texts}>
+        <Text variant="chip" color="onInverse">
+          {message}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="secondary" color="onInverse">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="inversePrimary"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+// The library renders its default type, `success`, until the first toast is shown.
+const toastConfig: ToastConfig = { app: params => <ToastCard {...params} />, success: () => null };
+
+/** Shows toasts. When several hosts are mounted, the latest one receives them. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    width: '92%',
+    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+  texts: { flex: 1, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,162 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/metrics';
+import { AmountText } from '../money/AmountText';
+import { Icon, type IconName } from './Icon';
+import { SecondaryText, Text } from './Text';
+import { joinLabel, Touchable } from './Touchable';
+
+interface RowProps {
+  title: string;
+  titleColor?: ColorName;
+  titleLineCount?: number;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Secondary text at the end of the row, such as a setting's current choice. */
+  value?: string;
+  amount?: string;
+  onPress?(): void;
+  hasChevron?: boolean;
+  /** Makes the row one of a set of exclusive choices. */
+  isChecked?: boolean;
+  /** Added to the accessible name, for information that `trailing` shows without text. */
+  labelSuffix?: string;
+}
+
+export function Row({
+  title,
+  titleColor,
+  titleLineCount = 2,
+  subtitle,
+  leading,
+  trailing,
+  value,
+  amount,
+  onPress,
+  isChecked,
+  hasChevron = onPress !== undefined && isChecked === undefined,
+  labelSuffix,
+}: RowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
+          {title}
+        </Text>
+        {subtitle !== undefined && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>}
+      </View>
+      {trailing}
+      {value !== undefined && (
+        <Text
+          variant="detail"
+          color="textSecondary"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {amount !== undefined && <AmountText text={amount} />}
+      {isChecked && <Icon name="check" color="primaryText" />}
+      {hasChevron && <Chevron />}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      label={joinLabel(title, subtitle, value, amount, labelSuffix)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface AmountRowProps {
+  label: string;
+  amount: string;
+  leading?: ReactNode;
+  isTotal?: boolean;
+  isDense?: boolean;
+  action?: { icon: IconName; label: string; onPress(): void };
+}
+
+/** One line of a calculation. */
+export function AmountRow({ label, amount, leading, isTotal, isDense, action }: AmountRowProps) {
+  const style = [styles.row, isDense ? styles.denseRow : styles.amountRow];
+  const content = (
+    <>
+      {leading}
+      <Text variant={isTotal ? 'heading' : 'body'} numberOfLines={2} style={styles.texts}>
+        {label}
+      </Text>
+      <AmountText text={amount} variant={isTotal ? 'heading' : 'bodyStrong'} />
+      {action && <Icon name={action.icon} size={20} />}
+    </>
+  );
+  return action ? (
+    <Touchable
+      label={joinLabel(label, amount, action.label)}
+      onPress={action.onPress}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={joinLabel(label, amount)} style={style}>
+      {content}
+    </View>
+  );
+}
+
+export function Chevron() {
+  return (
+    <View style={styles.chevron}>
+      <Icon name="chevron-right" />
+    </View>
+  );
+}
+
+export function SectionHeader({ title, detail }: { title: string; detail?: string }) {
+  return (
+    <View style={styles.sectionHeader}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {detail !== undefined && <SecondaryText>{detail}</SecondaryText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  amountRow: { minHeight: 48 },
+  denseRow: { minHeight: 40, paddingVertical: spacing.xs },
+  texts: { flex: 1 },
+  value: { maxWidth: '40%' },
+  chevron: { marginHorizontal: -spacing.xs - spacing.xxs },
+  sectionHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+});

@@ -1,0 +1,34 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** The accessible name. It starts with the visible text, for voice control. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a name and press feedback. */
+export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+/** Joins the parts of an accessible name, skipping absent ones. */
+export function joinLabel(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+});

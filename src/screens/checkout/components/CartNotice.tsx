@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { useIsShortWindow } from '../../../components/hooks/useIsShortWindow';
+import { AmountText } from '../../../components/money/AmountText';
+import { IconCircle } from '../../../components/ui/Icon';
+import { Chevron } from '../../../components/ui/Row';
+import { SecondaryText, Text } from '../../../components/ui/Text';
+import { joinLabel, Touchable } from '../../../components/ui/Touchable';
+import { radius, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/theme';
+
+interface CartNoticeProps {
+  label: string;
+  value: string;
+  isError?: boolean;
+  onPress(): void;
+}
+
+/** The tappable row above the cart's total. */
+export function CartNotice({ label, value, isError = false, onPress }: CartNoticeProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={joinLabel(label, value)}
+      onPress={onPress}
+      style={[styles.notice, isError && styles.errorNotice]}
+    >
+      <SecondaryText
+        color={isError ? 'error' : 'textSecondary'}
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {label}
+      </SecondaryText>
+      <AmountText text={value} color={isError ? 'error' : 'text'} maxWidth={180} />
+      <Chevron />
+    </Touchable>
+  );
+}
+
+export function EmptyCart({ title, message }: { title: string; message: string }) {
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  return (
+    <View style={styles.empty}>
+      {!isShortWindow && <IconCircle name="cart-outline" size={44} />}
+      <Text variant="bodyStrong" align="center" numberOfLines={2}>
+        {title}
+      </Text>
+      <SecondaryText align="center" numberOfLines={2}>
+        {message}
+      </SecondaryText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  notice: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.surfaceVariant,
+  },
+  errorNotice: { backgroundColor: colors.errorTint },
+  label: { flex: 1 },
+  empty: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+}));
