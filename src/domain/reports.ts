@@ -17,7 +17,10 @@ export interface SellerTotal {
 /** Returns one total for each of `sellers`, in the same order. */
 export function calculateSellerTotals(sales: Sale[], sellers: Seller[]): SellerTotal[] {
   const totalsById = new Map(
-    sellers.map(seller => [seller.id, { seller, saleCount: 0, earningsMinor: 0, lastSaleIndex: -1 }]),
+    sellers.map(seller => [
+      seller.id,
+      { seller, saleCount: 0, earningsMinor: 0, lastSaleIndex: -1 },
+    ]),
   );
   sales.forEach((sale, saleIndex) => {
     for (const line of sale.lines) {
