@@ -46,6 +46,15 @@
       textarea {
         outline: none;
       }
+      /* A browser scrolls a clipped view to reveal a focused child, such as an opening sheet's field. */
+      div[style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
+      /* On a phone a covered screen keeps its layout. Without one, a list measures no rows and renders all. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

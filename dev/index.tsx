@@ -2,8 +2,11 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../src/app/App';
 import { createBrowserServices } from './browserServices';
+import { applyFontScale } from './fontScale';
 
-const services = createBrowserServices(new URLSearchParams(window.location.search));
+const query = new URLSearchParams(window.location.search);
+const services = createBrowserServices(query);
+applyFontScale(Number(query.get('fontScale') ?? 1));
 
 function Root() {
   return <App services={services} />;

@@ -7,7 +7,7 @@ export type SellerValues = Pick<Seller, 'name' | 'color' | 'hidden' | 'commissio
 
 const MAX_BADGE_DIGITS = 4;
 
-const isNumericName = (name: string) => /^\d+$/.test(name);
+export const isNumericName = (name: string) => /^\d+$/.test(name);
 
 const stripLeadingZeros = (name: string) =>
   isNumericName(name) ? name.replace(/^0+(?=\d)/, '') : name;

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useIsLargeText } from '../../components/hooks/useIsLargeText';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -15,9 +16,13 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'cog-outline',
 };
 
+// VoiceOver has no trait for the tab role and would not announce a tab as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   // On Checkout the bar continues the cart panel, so it has no rounded edge of its own.
   const isFlush = state.routes[state.index]?.name === 'Checkout';
   return (
@@ -32,16 +37,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               label={t(`tabs.${name}`)}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, isLargeText && styles.contentSizedTab]}
             >
               <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
                 <Icon name={TAB_ICONS[name]} color={color} />
               </View>
-              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              <Text variant="tab" color={color} numberOfLines={1}>
                 {t(`tabs.${name}`)}
               </Text>
             </Touchable>
@@ -63,11 +68,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   tabs: { flexDirection: 'row' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xxs,
     paddingVertical: spacing.sm - spacing.xxs,
   },
+  contentSizedTab: { flexBasis: 'auto' },
   iconPill: {
     width: 56,
     height: 30,

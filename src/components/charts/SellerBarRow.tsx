@@ -65,8 +65,9 @@ const styles = StyleSheet.create({
   names: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
   },
+  name: { flexShrink: 1 },
+  saleCount: { flexShrink: 0 },
 });

@@ -7,6 +7,8 @@ import { createThemedStyles, useColors } from '../../theme/theme';
 import { layOutSegments } from './segmentLayout';
 
 const BAR_HEIGHT = 8;
+/** A separator would cover a narrower segment. */
+const MIN_SEPARATED_PERCENT = 2;
 
 interface ShareBarProps {
   sellers: Seller[];
@@ -29,16 +31,18 @@ export function ShareBar({ sellers, amountsBySellerId }: ShareBarProps) {
         {segments.map(({ key, color, offset, length }) => (
           <Rect key={key} x={`${offset}%`} width={`${length}%`} height={BAR_HEIGHT} fill={color} />
         ))}
-        {segments.slice(1).map(({ key, offset }) => (
-          <Line
-            key={key}
-            x1={`${offset}%`}
-            x2={`${offset}%`}
-            y2={BAR_HEIGHT}
-            stroke={colors.surface}
-            strokeWidth={2}
-          />
-        ))}
+        {segments
+          .filter(({ offset, length }) => offset > 0 && length >= MIN_SEPARATED_PERCENT)
+          .map(({ key, offset }) => (
+            <Line
+              key={key}
+              x1={`${offset}%`}
+              x2={`${offset}%`}
+              y2={BAR_HEIGHT}
+              stroke={colors.surface}
+              strokeWidth={2}
+            />
+          ))}
       </Svg>
     </View>
   );

@@ -1,8 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { createThemedStyles, useColors } from '../../theme/theme';
+import { ColorSchemeContext, createThemedStyles, useColors } from '../../theme/theme';
 import { MAX_CONTROL_FONT_SCALE, typography } from '../../theme/typography';
 import { IconButton } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
@@ -27,6 +27,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
+  const colorScheme = useContext(ColorSchemeContext);
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -39,6 +40,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           autoComplete="off"
+          keyboardAppearance={colorScheme}
           enterKeyHint={inputProps.multiline ? 'enter' : 'done'}
           {...inputProps}
           onFocus={() => setIsFocused(true)}

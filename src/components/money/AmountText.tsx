@@ -8,8 +8,8 @@ const DEFAULT_MAX_WIDTH = 140;
 /** Returns an upper bound of the width of `text` in Inter Bold with tabular figures, in ems. */
 function estimateWidthInEms(text: string): number {
   const narrowCount = text.match(/[\s.,'’]/g)?.length ?? 0;
-  const digitCount = text.match(/\d/g)?.length ?? 0;
-  return narrowCount * 0.31 + digitCount * 0.69 + (text.length - narrowCount - digitCount) * 0.76;
+  const digitCount = text.match(/[\d$€£¥]/g)?.length ?? 0;
+  return narrowCount * 0.31 + digitCount * 0.7 + (text.length - narrowCount - digitCount) * 0.76;
 }
 
 interface AmountTextProps extends Pick<TextProps, 'variant' | 'color' | 'align' | 'style'> {

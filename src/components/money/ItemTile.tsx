@@ -4,6 +4,7 @@ import type { QuickItem, Seller } from '../../domain/types';
 import { useMoney } from '../../i18n/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles, useColors, useSellerShades } from '../../theme/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { SellerDot } from '../ui/SellerDot';
 import { Text } from '../ui/Text';
@@ -13,19 +14,19 @@ import { AmountText } from './AmountText';
 export const TILE_COLUMN_COUNT = 3;
 
 const DOT_SIZE = 24;
-const TILE_PADDING = spacing.md - spacing.xxs;
+const TILE_PADDING = spacing.sm + 1;
 /** A longer price needs the whole row, so the dot moves up beside the label. */
 const MAX_PRICE_LENGTH_BESIDE_DOT = 8;
 /** A longer label is set smaller, on two lines. */
 const MAX_LARGE_LABEL_LENGTH = 9;
 
 export function useTileSize(): { width: number; height: number } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const baseHeight = useIsShortWindow() ? sizes.tile - spacing.sm : sizes.tile;
   const gridWidth = Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg;
   return {
     width: (gridWidth - (TILE_COLUMN_COUNT - 1) * spacing.sm) / TILE_COLUMN_COUNT,
-    height: fontScale > 1.1 ? baseHeight + spacing.lg : baseHeight,
+    height: useIsLargeText() ? baseHeight + spacing.lg : baseHeight,
   };
 }
 
@@ -36,10 +37,9 @@ interface ItemTileProps {
   /** The quantity in the cart. */
   quantity?: number;
   onPress(): void;
-  onLongPress?(): void;
 }
 
-export function ItemTile({ item, seller, quantity = 0, ...handlers }: ItemTileProps) {
+export function ItemTile({ item, seller, quantity = 0, onPress }: ItemTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -53,7 +53,7 @@ export function ItemTile({ item, seller, quantity = 0, ...handlers }: ItemTilePr
   const color = seller ? sellerText : colors.text;
   const dot = seller && <SellerDot seller={seller} size={DOT_SIZE} isOutlined={isInCart} />;
   const isPriceLong = price.length > MAX_PRICE_LENGTH_BESIDE_DOT;
-  const isLabelLong = isPriceLong || item.label.length > MAX_LARGE_LABEL_LENGTH;
+  const isLabelLong = useIsLargeText() || isPriceLong || item.label.length > MAX_LARGE_LABEL_LENGTH;
   const contentWidth = size.width - 2 * TILE_PADDING;
 
   return (
@@ -64,7 +64,7 @@ export function ItemTile({ item, seller, quantity = 0, ...handlers }: ItemTilePr
         seller?.name,
         isInCart && t('checkout.inCart', { count: quantity }),
       )}
-      {...handlers}
+      onPress={onPress}
       style={[styles.tile, size, { backgroundColor: seller ? sellerBackground : colors.surface }]}
     >
       <View style={styles.labelRow}>
@@ -81,15 +81,13 @@ export function ItemTile({ item, seller, quantity = 0, ...handlers }: ItemTilePr
         <AmountText
           text={price}
           variant="button"
-          maxWidth={
-            isPriceLong ? contentWidth + TILE_PADDING : contentWidth - DOT_SIZE + spacing.xs
-          }
+          maxWidth={isPriceLong ? contentWidth : contentWidth - DOT_SIZE}
           style={{ color }}
         />
         {!isPriceLong && dot}
       </View>
       {isInCart && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isPriceLong && styles.badgeBesideDot]}>
           <Text variant="secondaryStrong" color="onInverse" numberOfLines={1}>
             ×{quantity}
           </Text>
@@ -107,7 +105,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.card,
   },
   labelRow: { flexDirection: 'row', gap: spacing.xxs },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   longLabel: { lineHeight: 14 },
   priceRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   badge: {
@@ -119,4 +117,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.inverseSurface,
   },
+  badgeBesideDot: { top: -spacing.sm, right: DOT_SIZE + TILE_PADDING, paddingVertical: 0 },
 }));

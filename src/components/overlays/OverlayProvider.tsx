@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
+import { IsTopLayerContext } from './layer';
 
 /** Shows the sheet or dialog that `render` returns, until it calls `close`. */
 type ShowOverlay = (render: (close: () => void) => ReactNode) => void;
@@ -9,6 +10,7 @@ interface Overlay {
   id: number;
   element: ReactNode;
   isClosing: boolean;
+  isTopLayer(): boolean;
 }
 
 const ShowOverlayContext = createContext<ShowOverlay | null>(null);
@@ -31,10 +33,15 @@ export function useShowOverlay(): ShowOverlay {
 export function OverlayProvider({ children }: { children: ReactNode }) {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const lastId = useRef(0);
+  // Updated at once, unlike the state, so that it is current for the very next touch.
+  const openIds = useRef<number[]>([]);
+  const hasNoOverlay = useCallback(() => openIds.current.length === 0, []);
 
   const showOverlay = useCallback<ShowOverlay>(render => {
     const id = ++lastId.current;
+    const isTopLayer = () => openIds.current.at(-1) === id;
     const close = () => {
+      openIds.current = openIds.current.filter(openId => openId !== id);
       Keyboard.dismiss();
       setOverlays(current =>
         current.map(overlay => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
@@ -45,15 +52,16 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       );
     };
     const element = render(close);
+    openIds.current = [...openIds.current, id];
     Keyboard.dismiss();
-    setOverlays(current => [...current, { id, element, isClosing: false }]);
+    setOverlays(current => [...current, { id, element, isClosing: false, isTopLayer }]);
   }, []);
 
   const topOverlay = overlays.filter(overlay => !overlay.isClosing).at(-1);
   return (
     <ShowOverlayContext value={showOverlay}>
       <View collapsable={false} aria-hidden={topOverlay !== undefined} style={styles.content}>
-        {children}
+        <IsTopLayerContext value={hasNoOverlay}>{children}</IsTopLayerContext>
       </View>
       {overlays.map(overlay => (
         <View
@@ -62,7 +70,9 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
           aria-hidden={overlay !== topOverlay}
           style={[StyleSheet.absoluteFill, overlay.isClosing && styles.closing]}
         >
-          <IsClosingContext value={overlay.isClosing}>{overlay.element}</IsClosingContext>
+          <IsTopLayerContext value={overlay.isTopLayer}>
+            <IsClosingContext value={overlay.isClosing}>{overlay.element}</IsClosingContext>
+          </IsTopLayerContext>
         </View>
       ))}
     </ShowOverlayContext>

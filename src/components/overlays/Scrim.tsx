@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
+import { useTopLayerHandler } from './layer';
 import { IsClosingContext } from './OverlayProvider';
 
 interface ScrimProps {
@@ -14,6 +15,7 @@ interface ScrimProps {
 export function Scrim({ onPress, children }: ScrimProps) {
   const colors = useColors();
   const isClosing = useContext(IsClosingContext);
+  const handlePress = useTopLayerHandler(onPress);
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
@@ -26,7 +28,7 @@ export function Scrim({ onPress, children }: ScrimProps) {
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onPress}
+        onPress={handlePress}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       {children}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/Button';
@@ -50,6 +51,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const gap = useIsShortWindow() ? spacing.sm - spacing.xxs : spacing.md - spacing.xxs;
   const guardDiscard = useDiscardGuard(isDirty);
   const paddingBottom = spacing.md + (isKeyboardVisible ? 0 : insets.bottom);
@@ -70,10 +72,15 @@ export function Sheet({
     >
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+          <Text
+            role="heading"
+            variant={isLargeText ? 'heading' : 'title'}
+            numberOfLines={1}
+            style={styles.title}
+          >
             {title}
           </Text>
-          {titleNote !== undefined && (
+          {titleNote !== undefined && !isLargeText && (
             <SecondaryText numberOfLines={1} style={styles.titleNote}>
               · {titleNote}
             </SecondaryText>

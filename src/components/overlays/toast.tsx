@@ -1,7 +1,8 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { radius, shadows, sizes, spacing } from '../../theme/metrics';
+import { MOTION_DURATION_MS, radius, shadows, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { TextButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -28,6 +29,10 @@ export function showToast(options: ToastOptions): void {
   const visibilityTime = options.tone === 'success' ? SUCCESS_VISIBILITY_MS : DEFAULT_VISIBILITY_MS;
   Toast.show({ type: 'app', props: options, visibilityTime });
   AccessibilityInfo.announceForAccessibility(joinLabel(options.message, options.detail));
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) {
@@ -71,7 +76,14 @@ const toastConfig: ToastConfig = { app: params => <ToastCard {...params} />, suc
 /** Shows toasts. When several hosts are mounted, the latest one receives them. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + spacing.xs}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

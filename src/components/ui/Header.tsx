@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { centeredContent, sizes, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { FittedAmount } from '../money/AmountText';
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
@@ -22,13 +23,20 @@ interface HeaderProps {
 export function Header({ title, subtitle, hasBackButton = true, action, children }: HeaderProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const titleVariant = useIsLargeText() ? 'button' : 'title';
   return (
     <View style={{ paddingTop: insets.top, backgroundColor: colors.headerEnd }}>
       <HeaderGradient />
       <View style={styles.bar}>
         <View style={styles.side}>{hasBackButton && <BackButton />}</View>
         <View style={styles.titles}>
-          <Text role="heading" variant="title" color="onHeader" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={titleVariant}
+            color="onHeader"
+            align="center"
+            numberOfLines={1}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AmountText } from '../money/AmountText';
 import { Icon, type IconName } from './Icon';
 import { SecondaryText, Text } from './Text';
@@ -39,6 +40,7 @@ export function Row({
   hasChevron = onPress !== undefined && isChecked === undefined,
   labelSuffix,
 }: RowProps) {
+  const isValueStacked = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -46,10 +48,11 @@ export function Row({
         <Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
-        {subtitle !== undefined && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>}
+        {subtitle !== undefined && <SecondaryText>{subtitle}</SecondaryText>}
+        {value !== undefined && isValueStacked && <SecondaryText>{value}</SecondaryText>}
       </View>
       {trailing}
-      {value !== undefined && (
+      {value !== undefined && !isValueStacked && (
         <Text
           variant="detail"
           color="textSecondary"
@@ -96,7 +99,7 @@ export function AmountRow({ label, amount, leading, isTotal, isDense, action }: 
   const content = (
     <>
       {leading}
-      <Text variant={isTotal ? 'heading' : 'body'} numberOfLines={2} style={styles.texts}>
+      <Text variant={isTotal ? 'heading' : 'body'} style={styles.texts}>
         {label}
       </Text>
       <AmountText text={amount} variant={isTotal ? 'heading' : 'bodyStrong'} />

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTopLayerHandler } from '../overlays/layer';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The accessible name. It starts with the visible text, for voice control. */
@@ -13,11 +14,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a role, a name and press feedback. */
-export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
+export function Touchable({ label, role = 'button', style, onPress, ...props }: TouchableProps) {
+  const handlePress = useTopLayerHandler(onPress);
   return (
     <Pressable
       role={role}
       aria-label={label}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../components/hooks/useToday';
+import { hideToast } from '../../components/overlays/toast';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
@@ -17,7 +18,13 @@ import { SellerStrip } from './components/SellerStrip';
 /** Each part subscribes to the store itself, so a tap re-renders only what it changes. */
 export function CheckoutScreen() {
   const navigation = useAppNavigation();
-  const openPayment = () => navigation.navigate('Payment');
+
+  function openPayment() {
+    // A pending Undo would change the cart behind the total due.
+    hideToast();
+    navigation.navigate('Payment');
+  }
+
   return (
     <Screen header={<CheckoutHeader />}>
       <SellerStrip cartKind="checkout" />

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector, useAppStore } from '../../state/hooks';
 import { selectCart } from '../../state/selectors/cart';
 import { completeSale } from '../../state/thunks/sales';
 import type { ScreenProps } from '../routes';
-import { CashAndChange, CashKeys } from '../shared/CashEntry';
+import { CashEntry } from '../shared/CashEntry';
 import { useSaveAndLeave } from '../shared/useSaveAndLeave';
 import { TotalDue } from './components/TotalDue';
 
@@ -64,7 +64,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
         title={t('payment.title')}
         onClose={navigation.goBack}
         isBusy={isSaving}
-        keys={<CashKeys totalMinor={totalMinor} cash={cash} />}
+        keys={<CashEntry totalMinor={totalMinor} cash={cash} />}
         footer={
           <Button
             flex={1}
@@ -77,7 +77,6 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
         }
       >
         <TotalDue cart={cart} />
-        <CashAndChange totalMinor={totalMinor} cash={cash} />
       </Sheet>
       <ToastHost />
     </GestureHandlerRootView>

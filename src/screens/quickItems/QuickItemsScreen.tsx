@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -33,14 +33,19 @@ export function QuickItemsScreen() {
   // The grid keeps a dragged order itself, so it is remounted when that order was not stored.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
 
+  // The tile follows the finger, so the release of a drag can also arrive as a tap.
+  const isDragging = useRef(false);
+
   const renderTile = useCallback(
     ({ item }: { item: QuickItem }) => (
       <ItemTile
         item={item}
         seller={getDefaultSeller(item, sellersById)}
-        onPress={() => showOverlay(close => <QuickItemSheet item={item} onClose={close} />)}
-        // A long press starts a drag; handling it keeps the release from counting as a tap.
-        onLongPress={() => undefined}
+        onPress={() => {
+          if (!isDragging.current) {
+            showOverlay(close => <QuickItemSheet item={item} onClose={close} />);
+          }
+        }}
       />
     ),
     [sellersById, showOverlay],
@@ -91,7 +96,9 @@ export function QuickItemsScreen() {
               inactiveItemOpacity={1}
               itemEntering={null}
               itemExiting={null}
+              onDragStart={() => (isDragging.current = true)}
               onDragEnd={saveMove}
+              onActiveItemDropped={() => setTimeout(() => (isDragging.current = false))}
             />
           </>
         )}

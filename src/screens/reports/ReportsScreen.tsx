@@ -9,7 +9,7 @@ import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
+import { SecondaryText, Text } from '../../components/ui/Text';
 import { MAX_CHARTED_SELLERS } from '../../domain/chartSegments';
 import { isEventOnDate } from '../../domain/events';
 import type { DayFilter } from '../../domain/types';
@@ -82,6 +82,9 @@ export function ReportsScreen() {
                   .slice(0, MAX_CHARTED_SELLERS)
                   .map(total => total.seller)}
               />
+              {report.sellerTotals.length > MAX_CHARTED_SELLERS && (
+                <SecondaryText align="center">{t('reports.otherSellersNote')}</SecondaryText>
+              )}
             </Card>
             <TopItems items={report.topItems} />
           </>

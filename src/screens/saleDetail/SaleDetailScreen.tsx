@@ -25,10 +25,10 @@ export function SaleDetailScreen({ route }: ScreenProps<'SaleDetail'>) {
   // A deleted sale stays on screen during the exit transition.
   const [initialSale] = useState(storedSale);
   const sale = storedSale ?? initialSale;
-  return sale ? <SaleDetail sale={sale} /> : null;
+  return sale ? <SaleDetail sale={sale} isDeleted={!storedSale} /> : null;
 }
 
-function SaleDetail({ sale }: { sale: Sale }) {
+function SaleDetail({ sale, isDeleted }: { sale: Sale; isDeleted: boolean }) {
   const { t } = useTranslation();
   const money = useMoney();
   const { formatDay, formatTime } = useFormatters();
@@ -74,7 +74,13 @@ function SaleDetail({ sale }: { sale: Sale }) {
             isBusy={isRemoving}
             onPress={remove}
           />
-          <Button flex={3} icon="pencil-outline" label={t('common.edit')} onPress={edit} />
+          <Button
+            flex={3}
+            icon="pencil-outline"
+            label={t('common.edit')}
+            isDisabled={isRemoving || isDeleted}
+            onPress={edit}
+          />
         </>
       }
     >

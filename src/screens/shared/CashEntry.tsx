@@ -15,7 +15,7 @@ interface CashEntryProps {
 }
 
 /** The cash received beside the change due, or beside the amount that is still missing. */
-export function CashAndChange({ totalMinor, cash }: CashEntryProps) {
+function CashAndChange({ totalMinor, cash }: CashEntryProps) {
   const { t } = useTranslation();
   const money = useMoney();
   const isEntered = cash.amountMinor !== null;
@@ -47,7 +47,8 @@ export function CashAndChange({ totalMinor, cash }: CashEntryProps) {
   );
 }
 
-export function CashKeys({ totalMinor, cash }: CashEntryProps) {
+/** The cash and change above their shortcuts and keypad, for a sheet's `keys`. */
+export function CashEntry({ totalMinor, cash }: CashEntryProps) {
   const { t } = useTranslation();
   const money = useMoney();
   const shortcuts = [
@@ -59,6 +60,7 @@ export function CashKeys({ totalMinor, cash }: CashEntryProps) {
   ];
   return (
     <>
+      <CashAndChange totalMinor={totalMinor} cash={cash} />
       <AmountShortcuts shortcuts={shortcuts} input={cash} />
       <Keypad onKeyPress={cash.pressKey} />
     </>

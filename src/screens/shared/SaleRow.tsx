@@ -4,7 +4,7 @@ import { Row } from '../../components/ui/Row';
 import { SellerDot } from '../../components/ui/SellerDot';
 import { SecondaryText } from '../../components/ui/Text';
 import { countItems, getLineSellerIds } from '../../domain/lines';
-import { getSeller } from '../../domain/sellers';
+import { getSeller, getSellerBadgeText } from '../../domain/sellers';
 import type { Sale, SellersById } from '../../domain/types';
 import { useFormatters, useMoney } from '../../i18n/hooks';
 import { radius, spacing } from '../../theme/metrics';
@@ -21,6 +21,7 @@ export function SaleRow({ sale, sellersById }: { sale: Sale; sellersById: Seller
   const navigation = useAppNavigation();
   const sellers = getLineSellerIds(sale.lines).map(sellerId => getSeller(sellersById, sellerId));
   const shownSellers = sellers.length > MAX_DOTS ? sellers.slice(0, MAX_DOTS - 1) : sellers;
+  const canOverlap = shownSellers.every(seller => getSellerBadgeText(seller.name).length === 1);
   const details = [
     `#${sale.number}`,
     formatTime(sale.createdAt),
@@ -35,7 +36,7 @@ export function SaleRow({ sale, sellersById }: { sale: Sale; sellersById: Seller
       trailing={
         <View style={styles.dots}>
           {shownSellers.map(seller => (
-            <View key={seller.id} style={styles.dot}>
+            <View key={seller.id} style={[styles.dot, canOverlap && styles.overlappingDot]}>
               <SellerDot seller={seller} size={24} />
             </View>
           ))}
@@ -49,15 +50,16 @@ export function SaleRow({ sale, sellersById }: { sale: Sale; sellersById: Seller
       amount={money.format(sale.totalMinor)}
       labelSuffix={sellers.map(seller => seller.name).join(', ')}
       hasChevron={false}
-      onPress={() => navigation.push('SaleDetail', { saleId: sale.id })}
+      onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
     />
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   dots: { flexDirection: 'row', alignItems: 'center' },
+  overlappingDot: { marginHorizontal: -spacing.xxs },
   dot: {
-    marginHorizontal: -spacing.xxs - 1,
+    marginHorizontal: -1,
     borderRadius: radius.pill,
     borderWidth: 1.5,
     borderColor: colors.surface,

@@ -113,7 +113,7 @@ export function SellerPickerSheet({
         renderItem={seller => (
           <Row
             title={seller.name}
-            subtitle={seller.hidden ? t('sellers.hidden') : undefined}
+            subtitle={seller.hidden ? t('sellerPicker.hidden') : undefined}
             leading={<SellerDot seller={seller} />}
             isChecked={seller.id === selectedSellerId}
             onPress={() => selectSeller(seller.id)}

@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import { useIsLargeText } from '../../../components/hooks/useIsLargeText';
 import { useIsShortWindow } from '../../../components/hooks/useIsShortWindow';
 import { AmountText, FittedAmount } from '../../../components/money/AmountText';
 import { useShowOverlay } from '../../../components/overlays/OverlayProvider';
@@ -20,7 +21,7 @@ import { CartLineRow } from './CartLineRow';
 import { DiscountSheet } from './DiscountSheet';
 
 /** The least heights of the panel. The grid above scrolls when it needs more than the rest. */
-const PANEL_HEIGHT = 296;
+const PANEL_HEIGHT = 272;
 const SHORT_PANEL_HEIGHT = 232;
 const CASH_ROW_HEIGHT = 56;
 
@@ -81,6 +82,8 @@ function CartHeader({ cartKind, cart, title }: CartProps & { title: string }) {
   const styles = useStyles();
   const showOverlay = useShowOverlay();
   const { clearCart, removeDiscount } = useCartActions(cartKind);
+  const isLargeText = useIsLargeText();
+  const itemCount = t('counts.items', { count: countItems(cart.lines) });
   const hasDiscount = cart.discountedTotalMinor !== null;
   const openDiscountSheet = () =>
     showOverlay(close => <DiscountSheet cartKind={cartKind} lines={cart.lines} onClose={close} />);
@@ -89,11 +92,13 @@ function CartHeader({ cartKind, cart, title }: CartProps & { title: string }) {
     <View style={styles.header}>
       <View style={styles.titles}>
         <Text role="heading" variant="heading" numberOfLines={1}>
-          {title}
+          {isLargeText ? itemCount : title}
         </Text>
-        <SecondaryText numberOfLines={1} style={styles.itemCount}>
-          · {t('counts.items', { count: countItems(cart.lines) })}
-        </SecondaryText>
+        {!isLargeText && (
+          <SecondaryText numberOfLines={1} style={styles.itemCount}>
+            · {itemCount}
+          </SecondaryText>
+        )}
       </View>
       {calculateSubtotal(cart.lines) > 0 && (
         <TextButton
@@ -155,7 +160,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.sm,
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  itemCount: { flexShrink: 1 },
+  itemCount: { flexShrink: 100 },
   lines: { flex: 1 },
   footer: {
     flexDirection: 'row',

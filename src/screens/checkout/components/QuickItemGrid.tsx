@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useIsLargeText } from '../../../components/hooks/useIsLargeText';
 import { ItemTile, TILE_COLUMN_COUNT, useTileSize } from '../../../components/money/ItemTile';
 import { useShowOverlay } from '../../../components/overlays/OverlayProvider';
 import { Icon } from '../../../components/ui/Icon';
@@ -45,6 +46,7 @@ export function QuickItemGrid({ cartKind, onPay }: QuickItemGridProps) {
       renderItem={renderCell}
       numColumns={TILE_COLUMN_COUNT}
       alwaysBounceVertical={false}
+      persistentScrollbar
       style={styles.grid}
       contentContainerStyle={styles.content}
       columnWrapperStyle={styles.row}
@@ -75,9 +77,7 @@ function CustomTile({ cartKind, onPay }: QuickItemGridProps) {
       style={[styles.tile, styles.customTile, useTileSize()]}
     >
       <Icon name="dialpad" size={24} color="primaryText" />
-      <Text variant="chip" color="primaryText" numberOfLines={1}>
-        {t('checkout.custom')}
-      </Text>
+      <TileLabel text={t('checkout.custom')} />
     </Touchable>
   );
 }
@@ -93,13 +93,19 @@ function FirstItemTile() {
       onPress={() => showOverlay(close => <QuickItemSheet onClose={close} />)}
       style={[styles.tile, styles.firstItemTile, { height }]}
     >
-      <Text variant="chip" color="primaryText" numberOfLines={1}>
-        + {t('quickItems.add')}
-      </Text>
+      <TileLabel text={`+ ${t('quickItems.add')}`} />
       <SecondaryText align="center" numberOfLines={2}>
         {t('checkout.firstItemHint')}
       </SecondaryText>
     </Touchable>
+  );
+}
+
+function TileLabel({ text }: { text: string }) {
+  return (
+    <Text variant={useIsLargeText() ? 'tab' : 'chip'} color="primaryText" numberOfLines={1}>
+      {text}
+    </Text>
   );
 }
 

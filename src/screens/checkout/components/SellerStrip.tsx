@@ -39,7 +39,7 @@ export function SellerStrip({ cartKind }: { cartKind: CartKind }) {
       {sellers.length < FULL_STRIP_LENGTH && (
         <ActionChip
           icon="account-plus-outline"
-          label={t('checkout.newSeller')}
+          label={t(sellers.length === 1 ? 'sellerForm.newTitle' : 'checkout.newSeller')}
           onPress={openSellerForm}
         />
       )}

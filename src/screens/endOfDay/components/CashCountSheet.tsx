@@ -50,6 +50,10 @@ export function CashCountSheet({ endOfDay, cashCount, onClose }: CashCountSheetP
   );
   const openingFloatMinor = inputs.startingCash.amountMinor ?? 0;
   const countedCashMinor = inputs.counted.amountMinor;
+  const cashVarianceMinor =
+    countedCashMinor === null
+      ? null
+      : calculateCashVariance(endOfDay, openingFloatMinor, countedCashMinor);
 
   const [save, isSaving] = useAsyncAction(async () => {
     await dispatch(saveCashCount({ date: endOfDay.date, openingFloatMinor, countedCashMinor }));
@@ -65,7 +69,12 @@ export function CashCountSheet({ endOfDay, cashCount, onClose }: CashCountSheetP
         countedCashMinor !== initialCountedMinor
       }
       isBusy={isSaving}
-      keys={<Keypad onKeyPress={inputs[activeInput].pressKey} />}
+      keys={
+        <>
+          <VarianceRow cashVarianceMinor={cashVarianceMinor} />
+          <Keypad onKeyPress={inputs[activeInput].pressKey} />
+        </>
+      }
       footer={<Button flex={1} label={t('cashCount.save')} isBusy={isSaving} onPress={save} />}
     >
       <Columns>
@@ -99,13 +108,6 @@ export function CashCountSheet({ endOfDay, cashCount, onClose }: CashCountSheetP
           />
         </DividedRows>
       </View>
-      <VarianceRow
-        cashVarianceMinor={
-          countedCashMinor === null
-            ? null
-            : calculateCashVariance(endOfDay, openingFloatMinor, countedCashMinor)
-        }
-      />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ShareBar } from '../../../components/charts/ShareBar';
+import { useIsLargeText } from '../../../components/hooks/useIsLargeText';
 import { useIsShortWindow } from '../../../components/hooks/useIsShortWindow';
 import { FittedAmount } from '../../../components/money/AmountText';
 import { SecondaryText } from '../../../components/ui/Text';
@@ -22,6 +23,7 @@ export function TotalDue({ cart }: { cart: Cart }) {
   const { t } = useTranslation();
   const money = useMoney();
   const isShortWindow = useIsShortWindow();
+  const hasRoomForShares = !(useIsLargeText() && isShortWindow);
   const sellersById = useAppSelector(selectSellersById);
   const total = money.format(calculateCartTotal(cart));
   const shares = sumLinesBySeller(getPricedLines(cart))
@@ -40,28 +42,32 @@ export function TotalDue({ cart }: { cart: Cart }) {
           align="center"
         />
       </View>
-      <ShareBar
-        sellers={shares.map(share => share.seller)}
-        amountsBySellerId={Object.fromEntries(
-          shares.map(share => [share.sellerId, share.amountMinor]),
-        )}
-      />
-      <View style={styles.legend}>
-        {shares.length > MAX_NAMED_SELLERS ? (
-          <SecondaryText numberOfLines={1}>
-            {t('counts.sellers', { count: shares.length })}
-          </SecondaryText>
-        ) : (
-          shares.map(({ seller, amountMinor }) => (
-            <View key={seller.id} style={styles.share}>
-              <SecondaryText numberOfLines={1} style={styles.name}>
-                {seller.name}
+      {hasRoomForShares && (
+        <>
+          <ShareBar
+            sellers={shares.map(share => share.seller)}
+            amountsBySellerId={Object.fromEntries(
+              shares.map(share => [share.sellerId, share.amountMinor]),
+            )}
+          />
+          <View style={styles.legend}>
+            {shares.length > MAX_NAMED_SELLERS ? (
+              <SecondaryText numberOfLines={1}>
+                {t('counts.sellers', { count: shares.length })}
               </SecondaryText>
-              <SecondaryText numberOfLines={1}>{money.format(amountMinor)}</SecondaryText>
-            </View>
-          ))
-        )}
-      </View>
+            ) : (
+              shares.map(({ seller, amountMinor }) => (
+                <View key={seller.id} style={styles.share}>
+                  <SecondaryText numberOfLines={1} style={styles.name}>
+                    {seller.name}
+                  </SecondaryText>
+                  <SecondaryText numberOfLines={1}>{money.format(amountMinor)}</SecondaryText>
+                </View>
+              ))
+            )}
+          </View>
+        </>
+      )}
     </View>
   );
 }
@@ -75,5 +81,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   share: { flexDirection: 'row', gap: spacing.xs },
-  name: { maxWidth: 96 },
+  name: { maxWidth: 120 },
 });

@@ -36,14 +36,17 @@ export function TopItems({ items }: { items: ItemTotal[] }) {
                 {index + 1}
               </Text>
             </View>
-            <Text variant="bodyStrong" numberOfLines={2} style={styles.description}>
-              {description}
-            </Text>
-            <AmountText
-              text={money.format(revenueMinor)}
-              variant="secondary"
-              color="textSecondary"
-            />
+            <View style={styles.texts}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {description}
+              </Text>
+              <AmountText
+                text={money.format(revenueMinor)}
+                variant="secondary"
+                color="textSecondary"
+                maxWidth={160}
+              />
+            </View>
             <AmountText
               text={`× ${formatNumber(quantity)}`}
               align="right"
@@ -72,6 +75,13 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.primaryTint,
   },
-  description: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   quantity: { minWidth: 44 },
 }));

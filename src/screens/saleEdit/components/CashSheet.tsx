@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { calculateCartTotal } from '../../../domain/cart';
 import type { Cart } from '../../../domain/types';
 import { TotalDue } from '../../payment/components/TotalDue';
-import { CashAndChange, CashKeys } from '../../shared/CashEntry';
+import { CashEntry } from '../../shared/CashEntry';
 
 interface CashSheetProps {
   draft: Cart;
@@ -29,7 +29,7 @@ export function CashSheet({ draft, cashReceivedMinor, onChange, onClose }: CashS
     <Sheet
       title={t('payment.title')}
       onClose={onClose}
-      keys={<CashKeys totalMinor={totalMinor} cash={cash} />}
+      keys={<CashEntry totalMinor={totalMinor} cash={cash} />}
       footer={
         <Button
           flex={1}
@@ -40,7 +40,6 @@ export function CashSheet({ draft, cashReceivedMinor, onChange, onClose }: CashS
       }
     >
       <TotalDue cart={draft} />
-      <CashAndChange totalMinor={totalMinor} cash={cash} />
     </Sheet>
   );
 }

@@ -1,0 +1,71 @@
+import type { Visitor } from './Visitor';
+
+export async function visitLargeEvent(visitor: Visitor) {
+  await visitor.launch('scenario=large');
+  await visitor.tap('Riverside');
+  await visitor.tapLabel('checkout.custom');
+  await visitor.pressDigits('4');
+  await visitor.tapLabel('checkout.findSeller');
+  await visitor.pressDigits('13');
+  await visitor.record('seller-picker');
+  await visitor.pressDigits('7');
+  await visitor.tap('137', 'radio');
+  await visitor.record('custom-item');
+  await visitor.tapLabel('common.done');
+  await visitor.record('checkout');
+  await visitor.tapLabel('sellers.title');
+  await visitor.record('sellers');
+  await visitor.goBack();
+  await visitor.openTab('History');
+  await visitor.record('history');
+  await visitor.openTab('Reports');
+  await visitor.record('reports');
+  await visitor.scrollTo('reports.revenueByDay');
+  await visitor.record('reports-scrolled');
+  await visitor.tapLabel('reports.allSellers');
+  await visitor.record('seller-revenue');
+  await visitor.goBack();
+  await visitor.tapLabel('endOfDay.title');
+  await visitor.record('end-of-day');
+}
+
+export async function visitExtremes(visitor: Visitor) {
+  await visitor.launch('scenario=extremes');
+  await visitor.record('events');
+  await visitor.tap('Greater');
+  await visitor.record('checkout');
+  await visitor.tap('Hand-knotted');
+  await visitor.tap('Weihnachtsbaumschmuckset');
+  await visitor.tap('Weihnachtsbaumschmuckset');
+  await visitor.record('cart');
+  await visitor.tapLabel('checkout.custom');
+  await visitor.pressDigits('999999');
+  await visitor.record('custom-item');
+  await visitor.closeSheet();
+  await visitor.tapLabel('cart.pay');
+  await visitor.pressDigits('99999999999');
+  await visitor.record('payment');
+  await visitor.closeSheet();
+  await visitor.openTab('History');
+  await visitor.record('history');
+  await visitor.tap(/#\d+ · /);
+  await visitor.record('sale');
+  await visitor.tapLabel('common.edit');
+  await visitor.record('sale-edit');
+  await visitor.goBack();
+  await visitor.goBack();
+  await visitor.openTab('Reports');
+  await visitor.record('reports');
+  await visitor.scrollTo('reports.revenueByDay');
+  await visitor.record('reports-scrolled');
+  await visitor.tap('Wilhelmina');
+  await visitor.record('statement');
+  await visitor.tapLabel('return.record');
+  await visitor.record('money-returned');
+  await visitor.closeSheet();
+  await visitor.goBack();
+  await visitor.tapLabel('endOfDay.title');
+  await visitor.record('end-of-day');
+  await visitor.tapLabel('cashCount.title');
+  await visitor.record('cash-count');
+}
