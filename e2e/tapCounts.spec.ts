@@ -44,7 +44,7 @@ for (const { title, viewport, reducedMotion } of CONFIGURATIONS) {
         app.getButton('3'),
         app.getButton('Rosa'),
         app.getButton('4'),
-        app.getButton('Theo'),
+        app.getButton('Kids'),
         app.getButton('Pay $9.00'),
         app.getButton('$20'),
         app.getButton('Complete sale'),
@@ -53,7 +53,7 @@ for (const { title, viewport, reducedMotion } of CONFIGURATIONS) {
       await expect(app.getToast('Sale saved · change $11.00')).toBeVisible();
       expect(await getTapCount()).toBe(10);
       await app.openTab('History');
-      await expect(app.getButton(/^Item, #74 .* 3 items, \$9\.00, Me, Rosa, Theo$/)).toBeVisible();
+      await expect(app.getButton(/^Item, #74 .* 3 items, \$9\.00, Me, Rosa, Kids$/)).toBeVisible();
     });
   });
 }
