@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  TAB_ROLE,
   getAmount,
   getButton,
   getCartLines,
@@ -41,7 +42,7 @@ describe('History', () => {
 
     await press('Go to Checkout');
 
-    expect(screen.getByRole('tab', { name: 'Checkout' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Checkout' })).toBeSelected();
   });
 
   it('groups sales by day, with day totals', async () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+
+export const TAB_ROLE = Platform.select({ ios: 'button', android: 'tab' });
 
 // Like a screen reader, these skip the screens and sheets that are covered by another.
 

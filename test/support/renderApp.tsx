@@ -1,8 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { App } from '../../src/app/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { seedStorage } from './seedStorage';
 import { advanceTime, press, pressTab } from './userActions';
+
+// Jest's default window has a `fontScale` of 2, which selects the large-text layouts.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
 beforeEach(() => {
   jest.clearAllMocks();

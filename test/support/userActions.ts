@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
-import { getButton } from './queries';
+import { getButton, TAB_ROLE } from './queries';
 
 /** Advances the fake clock, and renders the result of every timer and promise that is then due. */
 export async function advanceTime(durationMs = 20) {
@@ -27,7 +27,7 @@ export async function longPress(name) {
   await advanceTime();
 }
 
-export const pressTab = name => press(name, 'tab');
+export const pressTab = name => press(name, TAB_ROLE);
 
 /** Selects a seller chip, a filter or a row of a picker. */
 export const selectOption = name => press(name, 'radio');
