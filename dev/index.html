@@ -55,6 +55,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Metro resolves the sortable grid's `Platform.select` to its iOS shadow, which a browser draws black. */
+      div[style*='drop-shadow'] {
+        box-shadow: none !important;
+      }
     </style>
   </head>
   <body>

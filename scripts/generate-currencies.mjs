@@ -13,7 +13,12 @@ const DECIMAL_OVERRIDES = { MGA: 2, MRU: 2 };
 // ISO 4217 fund codes are units of account without notes or coins.
 const FUND_CODES = ['BOV', 'CHE', 'CHW', 'CLF', 'COU', 'MXV', 'USN', 'UYI', 'UYW', 'XAD'];
 
-const currencies = Object.values(isoCurrencies).filter(({ code }) => !FUND_CODES.includes(code));
+// VED is the accounting code of the bolívar, which circulates as VES.
+const EXCLUDED_CODES = [...FUND_CODES, 'VED'];
+
+const currencies = Object.values(isoCurrencies).filter(
+  ({ code }) => !EXCLUDED_CODES.includes(code),
+);
 
 const mapCurrencies = getValue =>
   Object.fromEntries(currencies.map(currency => [currency.code, getValue(currency)]));

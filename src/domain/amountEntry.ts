@@ -1,6 +1,6 @@
 import { parseDecimalString, toDecimalString } from './money';
 
-export type DigitKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+type DigitKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type KeypadKey = DigitKey | '00' | '.' | 'backspace' | 'clear';
 
 /** The state of an amount on the keypad. */

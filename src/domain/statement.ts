@@ -5,7 +5,7 @@ import { calculateSellerBalance, type Ledger, type SellerBalance } from './settl
 import { cacheByText, toComparisonKey } from './text';
 import type { DayFilter, Payout, Sale, SaleLine, Seller } from './types';
 
-export interface SoldLine {
+interface SoldLine {
   saleNumber: number;
   createdAt: Sale['createdAt'];
   line: SaleLine;

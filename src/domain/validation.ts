@@ -1,4 +1,4 @@
-export type ValidationCode =
+type ValidationCode =
   | 'nameRequired'
   | 'textTooLong'
   | 'priceRequired'

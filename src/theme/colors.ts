@@ -22,7 +22,7 @@ export const lightColors = {
   inverseSurface: '#111827',
   onInverse: '#FFFFFF',
   inversePrimary: '#4ADE80',
-  inverseError: '#FCA5A5',
+
   switchThumb: '#FFFFFF',
   scrim: 'rgba(11, 15, 25, 0.55)',
 };
@@ -53,7 +53,7 @@ export const darkColors: Colors = {
   inverseSurface: '#FFFFFF',
   onInverse: '#111827',
   inversePrimary: '#15803D',
-  inverseError: '#B91C1C',
+
   switchThumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };

@@ -1,6 +1,6 @@
 // Converts the app's state to the shape of the reference model.
 
-export function getSellerName(overview, sellerId) {
+function getSellerName(overview, sellerId) {
   return overview.sellers.find(seller => seller.id === sellerId)?.name;
 }
 

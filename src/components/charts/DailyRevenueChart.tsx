@@ -40,7 +40,7 @@ export function DailyRevenueChart({ days, chartedSellers }: DailyRevenueChartPro
         accessible
         role="img"
         aria-label={joinLabel(formatDay(day.date), amount, saleCount)}
-        style={styles.column}
+        style={[styles.column, isWide && styles.wideColumn]}
       >
         <AmountText text={amount} variant={isWide ? 'heading' : 'secondaryStrong'} />
         <StackedBar
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs + spacing.xxs,
   },
+  wideColumn: { minWidth: 96 },
   bar: { overflow: 'hidden', borderTopLeftRadius: spacing.sm, borderTopRightRadius: spacing.sm },
 });

@@ -44,7 +44,7 @@ export function SellerBarRow({ total, maxEarningsMinor, onPress }: SellerBarRowP
             <Text variant="bodyStrong" numberOfLines={1}>
               {seller.name}
             </Text>
-            <SecondaryText numberOfLines={1}>{saleCount}</SecondaryText>
+            <SecondaryText numberOfLines={1}>· {saleCount}</SecondaryText>
           </View>
           <AmountText text={amount} />
         </View>
@@ -65,9 +65,8 @@ const styles = StyleSheet.create({
   names: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
-  name: { flexShrink: 1 },
-  saleCount: { flexShrink: 0 },
 });

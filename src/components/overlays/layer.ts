@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 /** Tells whether the enclosing screen, sheet or dialog is open and has nothing above it. */
-export const IsTopLayerContext = createContext(() => true);
+export const IsTopLayerContext = createContext<() => boolean>(() => true);
 
 /**
  * Returns `handler`, limited to the top layer. The second touch of a double tap is hit-tested

@@ -12,7 +12,7 @@ import { joinLabel } from '../ui/Touchable';
 const TONE_ICONS = {
   success: { name: 'check-circle', color: 'inversePrimary' },
   info: { name: 'information', color: 'onInverse' },
-  error: { name: 'alert-circle', color: 'inverseError' },
+  error: { name: 'alert-circle', color: 'onError' },
 } as const;
 
 const SUCCESS_VISIBILITY_MS = 3000;
@@ -38,20 +38,25 @@ export function hideToast(): void {
 function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) {
   const styles = useStyles();
   const { tone, message, detail, action } = props;
+  const textColor = tone === 'error' ? 'onError' : 'onInverse';
   return (
     <View
       role="status"
       aria-hidden={!isVisible}
       // Without an action, taps pass through to the header beneath.
-      style={[styles.toast, { pointerEvents: isVisible && action ? 'auto' : 'none' }]}
+      style={[
+        styles.toast,
+        tone === 'error' && styles.errorToast,
+        { pointerEvents: isVisible && action ? 'auto' : 'none' },
+      ]}
     >
       <Icon {...TONE_ICONS[tone]} />
       <View style={styles.texts}>
-        <Text variant="chip" color="onInverse">
+        <Text variant="chip" color={textColor}>
           {message}
         </Text>
         {detail !== undefined && (
-          <Text variant="secondary" color="onInverse">
+          <Text variant="secondary" color={textColor}>
             {detail}
           </Text>
         )}
@@ -99,5 +104,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
+  errorToast: { backgroundColor: colors.error },
   texts: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import { useScrollToTopOnChange } from '../hooks/useScrollToTopOnChange';
 import { Divider } from './Card';
 import { SectionHeader } from './Row';
 
-export interface CardListSection<Item> {
+interface CardListSection<Item> {
   title?: string;
   detail?: string;
   items: Item[];

@@ -16,7 +16,7 @@ import { completeSale } from '../../state/thunks/sales';
 import type { ScreenProps } from '../routes';
 import { CashEntry } from '../shared/CashEntry';
 import { useSaveAndLeave } from '../shared/useSaveAndLeave';
-import { TotalDue } from './components/TotalDue';
+import { TotalDue } from '../shared/TotalDue';
 
 /** Returns a function that sets a success toast to show once this screen's own host is gone. */
 function useToastAfterUnmount(): (message: string) => void {

@@ -52,6 +52,7 @@ export function QuickItemsScreen() {
   );
 
   function saveMove({ key, fromIndex, toIndex }: SortableGridDragEndParams<QuickItem>) {
+    setTimeout(() => (isDragging.current = false));
     if (fromIndex !== toIndex) {
       dispatch(moveQuickItem(key, toIndex)).catch(error => {
         showToast({ tone: 'error', message: getErrorMessage(error) });
@@ -98,7 +99,6 @@ export function QuickItemsScreen() {
               itemExiting={null}
               onDragStart={() => (isDragging.current = true)}
               onDragEnd={saveMove}
-              onActiveItemDropped={() => setTimeout(() => (isDragging.current = false))}
             />
           </>
         )}

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Cart } from '../../domain/types';
 import { eventDeleted } from '../actions';
 
-export interface CartsState {
+interface CartsState {
   byEventId: Record<string, Cart>;
 }
 

@@ -1,9 +1,6 @@
-import { View } from 'react-native';
-import { useIsShortWindow } from '../../../components/hooks/useIsShortWindow';
 import { AmountText } from '../../../components/money/AmountText';
-import { IconCircle } from '../../../components/ui/Icon';
 import { Chevron } from '../../../components/ui/Row';
-import { SecondaryText, Text } from '../../../components/ui/Text';
+import { SecondaryText } from '../../../components/ui/Text';
 import { joinLabel, Touchable } from '../../../components/ui/Touchable';
 import { radius, spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
@@ -37,22 +34,6 @@ export function CartNotice({ label, value, isError = false, onPress }: CartNotic
   );
 }
 
-export function EmptyCart({ title, message }: { title: string; message: string }) {
-  const styles = useStyles();
-  const isShortWindow = useIsShortWindow();
-  return (
-    <View style={styles.empty}>
-      {!isShortWindow && <IconCircle name="cart-outline" size={44} />}
-      <Text variant="bodyStrong" align="center" numberOfLines={2}>
-        {title}
-      </Text>
-      <SecondaryText align="center" numberOfLines={2}>
-        {message}
-      </SecondaryText>
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(colors => ({
   notice: {
     minHeight: 48,
@@ -66,11 +47,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   errorNotice: { backgroundColor: colors.errorTint },
   label: { flex: 1 },
-  empty: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-  },
 }));

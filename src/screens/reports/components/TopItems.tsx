@@ -40,18 +40,20 @@ export function TopItems({ items }: { items: ItemTotal[] }) {
               <Text variant="bodyStrong" numberOfLines={2}>
                 {description}
               </Text>
-              <AmountText
-                text={money.format(revenueMinor)}
-                variant="secondary"
-                color="textSecondary"
-                maxWidth={160}
-              />
+              <View style={styles.figures}>
+                <AmountText
+                  text={money.format(revenueMinor)}
+                  variant="secondary"
+                  color="textSecondary"
+                />
+                <AmountText
+                  text={`× ${formatNumber(quantity)}`}
+                  align="right"
+                  maxWidth={88}
+                  style={styles.quantity}
+                />
+              </View>
             </View>
-            <AmountText
-              text={`× ${formatNumber(quantity)}`}
-              align="right"
-              style={styles.quantity}
-            />
           </View>
         ))}
       </RowCard>
@@ -80,8 +82,9 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
+
     columnGap: spacing.sm,
   },
+  figures: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginLeft: 'auto' },
   quantity: { minWidth: 44 },
 }));

@@ -4,7 +4,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { Button } from '../../../components/ui/Button';
 import { calculateCartTotal } from '../../../domain/cart';
 import type { Cart } from '../../../domain/types';
-import { TotalDue } from '../../payment/components/TotalDue';
+import { TotalDue } from '../../shared/TotalDue';
 import { CashEntry } from '../../shared/CashEntry';
 
 interface CashSheetProps {

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ShareBar } from '../../../components/charts/ShareBar';
-import { useIsLargeText } from '../../../components/hooks/useIsLargeText';
-import { useIsShortWindow } from '../../../components/hooks/useIsShortWindow';
-import { FittedAmount } from '../../../components/money/AmountText';
-import { SecondaryText } from '../../../components/ui/Text';
-import { joinLabel } from '../../../components/ui/Touchable';
-import { calculateCartTotal } from '../../../domain/cart';
-import { getPricedLines } from '../../../domain/discount';
-import { sumLinesBySeller } from '../../../domain/lines';
-import { getSeller } from '../../../domain/sellers';
-import type { Cart } from '../../../domain/types';
-import { useMoney } from '../../../i18n/hooks';
-import { useAppSelector } from '../../../state/hooks';
-import { selectSellersById } from '../../../state/selectors/openEvent';
-import { spacing } from '../../../theme/metrics';
+import { ShareBar } from '../../components/charts/ShareBar';
+import { useIsLargeText } from '../../components/hooks/useIsLargeText';
+import { useIsShortWindow } from '../../components/hooks/useIsShortWindow';
+import { FittedAmount } from '../../components/money/AmountText';
+import { SecondaryText } from '../../components/ui/Text';
+import { joinLabel } from '../../components/ui/Touchable';
+import { calculateCartTotal } from '../../domain/cart';
+import { getPricedLines } from '../../domain/discount';
+import { sumLinesBySeller } from '../../domain/lines';
+import { getSeller } from '../../domain/sellers';
+import type { Cart } from '../../domain/types';
+import { useMoney } from '../../i18n/hooks';
+import { useAppSelector } from '../../state/hooks';
+import { selectSellersById } from '../../state/selectors/openEvent';
+import { spacing } from '../../theme/metrics';
 
 const MAX_NAMED_SELLERS = 3;
 
