@@ -1,11 +1,22 @@
-import { createFileName, escapeFormula, serializeCsv } from './csv';
+import { createFileName, toTextCell, serializeCsv } from './csv';
 
 it.each(['=1+1', '=1+1\nx', '+1', '-1', '@SUM(A1)'])('prefixes %j with an apostrophe', text => {
-  expect(escapeFormula(text)).toBe(`'${text}`);
+  expect(toTextCell(text)).toBe(`'${text}`);
 });
 
 it('leaves an operator inside the text alone', () => {
-  expect(escapeFormula('T-shirt')).toBe('T-shirt');
+  expect(toTextCell('T-shirt')).toBe('T-shirt');
+});
+
+it.each(['007', '3-4', '1/2', '1e5', '10:30', '1,50', '50%', '$5', '9780306406157'])(
+  'keeps %s from being rewritten as a number or date',
+  text => {
+    expect(toTextCell(text)).toBe(`'${text}`);
+  },
+);
+
+it.each(['137', '3 books'])('leaves %s as it is', text => {
+  expect(toTextCell(text)).toBe(text);
 });
 
 it('starts with a byte order mark and separates rows with CRLF', () => {

@@ -14,12 +14,19 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** At four UTF-8 bytes for each code point, this keeps a file name within 255 bytes. */
 const MAX_FILE_STEM_LENGTH = 60;
 
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+/** Text such as `007`, `3-4`, `1/2` or `1e5`, which a spreadsheet rewrites as a number or date. */
+const NUMBER_LIKE_PATTERN = /^[$.]?\d[\d .,:/%eE-]*$/;
+/** An integer that reads the same after that conversion, such as a seller's number. */
+const PLAIN_INTEGER_PATTERN = /^(0|[1-9]\d{0,10})$/;
+
 /**
- * Prefixes user text that a spreadsheet would evaluate as a formula. Papa Parse's `escapeFormulae`
- * applies to every column and would turn negative amounts into text.
+ * Prefixes an apostrophe to user text that a spreadsheet would evaluate or rewrite. Papa Parse's
+ * `escapeFormulae` applies to every column and would turn negative amounts into text.
  */
-export function escapeFormula(text: string): string {
-  return /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
+export function toTextCell(text: string): string {
+  const isRewritten = NUMBER_LIKE_PATTERN.test(text) && !PLAIN_INTEGER_PATTERN.test(text);
+  return isRewritten || FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
 /** Keeps letters and digits of any script; everything else could be reserved in a path or URL. */

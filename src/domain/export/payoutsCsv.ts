@@ -2,7 +2,7 @@ import { getCurrencyDecimals } from '../currency';
 import { toDecimalString } from '../money';
 import { calculateSellerBalances, type Ledger } from '../settlement';
 import type { LocalDate } from '../types';
-import { createFileName, escapeFormula, serializeCsv, type CsvFile } from './csv';
+import { createFileName, toTextCell, serializeCsv, type CsvFile } from './csv';
 
 const HEADER = ['Seller', 'Earnings', 'Commission', 'Paid', 'Balance'];
 
@@ -10,7 +10,7 @@ const HEADER = ['Seller', 'Earnings', 'Commission', 'Paid', 'Balance'];
 export function createPayoutsCsv(ledger: Ledger, fileDate: LocalDate): CsvFile {
   const decimals = getCurrencyDecimals(ledger.event.currency);
   const rows = calculateSellerBalances(ledger).map(balance => [
-    escapeFormula(balance.seller.name),
+    toTextCell(balance.seller.name),
     ...[
       balance.earningsMinor,
       balance.commissionMinor,

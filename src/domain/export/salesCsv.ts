@@ -3,7 +3,7 @@ import { toLocalDateTime } from '../dates';
 import { toDecimalString } from '../money';
 import { getSeller } from '../sellers';
 import type { LocalDate, Sale, SalesEvent, SellersById } from '../types';
-import { createFileName, escapeFormula, serializeCsv, type CsvFile } from './csv';
+import { createFileName, toTextCell, serializeCsv, type CsvFile } from './csv';
 
 const HEADER = [
   'Sale number',
@@ -35,8 +35,8 @@ export function createSalesCsv(
     return sale.lines.map(line => [
       sale.number,
       dateTime,
-      escapeFormula(getSeller(sellersById, line.sellerId).name),
-      escapeFormula(line.description),
+      toTextCell(getSeller(sellersById, line.sellerId).name),
+      toTextCell(line.description),
       formatAmount(line.unitPriceMinor),
       line.quantity,
       formatAmount(line.lineTotalMinor),

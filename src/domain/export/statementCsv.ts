@@ -3,7 +3,7 @@ import { toLocalDateTime } from '../dates';
 import { toDecimalString } from '../money';
 import type { Statement } from '../statement';
 import type { LocalDate, SalesEvent } from '../types';
-import { createFileName, escapeFormula, serializeCsv, type CsvFile, type CsvRow } from './csv';
+import { createFileName, toTextCell, serializeCsv, type CsvFile, type CsvRow } from './csv';
 
 const HEADER = [
   'Type',
@@ -35,7 +35,7 @@ export function createStatementCsv(
       'Sale',
       saleNumber,
       toLocalDateTime(createdAt),
-      escapeFormula(line.description),
+      toTextCell(line.description),
       formatAmount(line.unitPriceMinor),
       line.quantity,
       formatAmount(line.lineTotalMinor),

@@ -89,7 +89,7 @@ function ActionChip({ icon, label, onPress }: ActionChipProps) {
   return (
     <Touchable label={label} onPress={onPress} style={[styles.chip, styles.actionChip]}>
       <Icon name={icon} size={DOT_SIZE} color="primaryText" />
-      <Text variant="secondaryStrong" color="primaryText" numberOfLines={1}>
+      <Text variant="tab" color="primaryText" numberOfLines={1}>
         {label}
       </Text>
     </Touchable>
