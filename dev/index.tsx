@@ -1,12 +1,12 @@
 // The entry point of the browser preview. docs/development.md lists its query parameters.
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Dimensions } from 'react-native';
 import { App } from '../src/app/App';
 import { createBrowserServices } from './browserServices';
-import { applyFontScale } from './fontScale';
 
 const query = new URLSearchParams(window.location.search);
 const services = createBrowserServices(query);
-applyFontScale(Number(query.get('fontScale') ?? 1));
+// react-native-web has no system text size, and always reports 1.
+Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);
 
 function Root() {
   return <App services={services} />;

@@ -1,14 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { defineTourTests } from './screens/defineTourTests';
+import { defineFlowTests } from './screens/defineFlowTests';
 
 /** Rules about web documents and keyboard focus, which have no counterpart in a phone app. */
 const WEB_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
-defineTourTests({
+defineFlowTests({
   variantNames: ['light', 'dark'],
-  getTitle: tourName =>
-    `the ${tourName} tour meets the WCAG AA rules for contrast, names and roles`,
+  getTitle: flowName =>
+    `the ${flowName} flow meets the WCAG AA rules for contrast, names and roles`,
   async onState(page, stateName) {
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { defineTourTests } from './screens/defineTourTests';
+import { defineFlowTests } from './screens/defineFlowTests';
 
 /** Runs in the page. Returns a description of each visible element that does not fit. */
 function findLayoutProblems(): string[] {
@@ -29,9 +29,9 @@ function findLayoutProblems(): string[] {
   return problems;
 }
 
-defineTourTests({
+defineFlowTests({
   variantNames: ['large-text-german'],
-  getTitle: tourName => `the ${tourName} tour fits a small phone`,
+  getTitle: flowName => `the ${flowName} flow fits a small phone`,
   async onState(page, stateName) {
     expect.soft(await page.evaluate(findLayoutProblems), stateName).toEqual([]);
   },

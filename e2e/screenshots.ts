@@ -1,10 +1,10 @@
 // `npm run screenshots` writes every state in every variant to screenshots/.
-import { defineTourTests } from './screens/defineTourTests';
+import { defineFlowTests } from './screens/defineFlowTests';
 import { VARIANTS } from './screens/variants';
 
-defineTourTests({
+defineFlowTests({
   variantNames: Object.keys(VARIANTS),
-  getTitle: tourName => `captures the ${tourName} tour`,
+  getTitle: flowName => `captures the ${flowName} flow`,
   async onState(page, stateName, variantName) {
     await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
   },

@@ -13,7 +13,7 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  /** Returns a labelled amount, such as "Total, $6.00". */
+  /** Returns a labeled amount, such as "Total, $6.00". */
   getGroup(name: Name): Locator {
     return this.page.getByRole('group', { name, exact: true });
   }

@@ -1,5 +1,5 @@
 import { MAX_CART_LINES } from './limits';
-import { calculateSubtotal, validateLine } from './lines';
+import { areLinesEqual, calculateSubtotal, validateLine } from './lines';
 import { cleanText } from './text';
 import type { Cart, CartLine, LineValues } from './types';
 import { throwIfInvalid, ValidationError } from './validation';
@@ -46,7 +46,7 @@ export function updateLine(cart: Cart, lineId: string, changes: Partial<LineValu
     return cart;
   }
   const updatedLine = normalizeLine({ ...line, ...changes });
-  if (JSON.stringify(updatedLine) === JSON.stringify(line)) {
+  if (areLinesEqual([updatedLine], [line])) {
     return cart;
   }
   return replaceLines(
@@ -74,7 +74,7 @@ export function restoreLines(cart: Cart, previousCart: Cart, lineIds: string[]):
       lines.splice(index, 0, line);
     }
   });
-  const hasPreviousLines = JSON.stringify(lines) === JSON.stringify(previousCart.lines);
+  const hasPreviousLines = areLinesEqual(lines, previousCart.lines);
   return {
     ...replaceLines(cart, lines),
     discountedTotalMinor: hasPreviousLines ? previousCart.discountedTotalMinor : null,

@@ -12,6 +12,10 @@ export function calculateSubtotal(lines: LineValues[]): number {
   return sumBy(lines, calculateLineTotal);
 }
 
+export function areLinesEqual(lines: LineValues[], otherLines: LineValues[]): boolean {
+  return JSON.stringify(lines) === JSON.stringify(otherLines);
+}
+
 export function countItems(lines: LineValues[]): number {
   return sumBy(lines, line => line.quantity);
 }

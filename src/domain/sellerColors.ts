@@ -1,4 +1,4 @@
-/** The stored seller colours by name, in order of assignment. */
+/** The stored seller colors by name, in order of assignment. */
 export const SELLER_COLORS = {
   blue: '#2563EB',
   red: '#DC2626',
@@ -18,7 +18,7 @@ export type SellerColorName = keyof typeof SELLER_COLORS;
 
 export const SELLER_COLOR_NAMES = Object.keys(SELLER_COLORS) as SellerColorName[];
 
-/** Returns the colour that the fewest `sellers` have; ties go to the earlier palette entry. */
+/** Returns the color that the fewest `sellers` have; ties go to the earlier palette entry. */
 export function getLeastUsedColor(sellers: { color: string }[]): string {
   const useCounts: Record<string, number> = {};
   for (const { color } of sellers) {

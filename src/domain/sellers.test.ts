@@ -3,7 +3,6 @@ import {
   appendSeller,
   getSellerBadgeText,
   hasMostlyNumericNames,
-  searchByName,
   sortSellers,
   validateSellerCount,
   validateSellerDeletion,
@@ -65,21 +64,6 @@ it.each([
   [['Me', '1'], false],
 ])('judges whether %j are mostly numbers', (names, expected) => {
   expect(hasMostlyNumericNames(buildSellers(names))).toBe(expected);
-});
-
-describe('searchByName', () => {
-  it.each(['1', '01'])('ranks the exact match, then prefixes, for the query %s', query => {
-    expect(searchByName(['21', '10', '11', '1', '5'], query, String)).toEqual([
-      '1',
-      '10',
-      '11',
-      '21',
-    ]);
-  });
-
-  it('ignores case and accents', () => {
-    expect(searchByName(['Ana', 'Zoë'], 'ZOE', String)).toEqual(['Zoë']);
-  });
 });
 
 describe('validateSellerDeletion', () => {

@@ -1,16 +1,11 @@
 import { MAX_SELLER_NAME_LENGTH, MAX_SELLERS } from './limits';
-import { cleanText, toComparisonKey, toSearchKey, validateName } from './text';
+import { cleanText, isNumericName, stripLeadingZeros, toComparisonKey, validateName } from './text';
 import type { Cart, Payout, Sale, Seller, SellersById } from './types';
 import type { ValidationIssue } from './validation';
 
 export type SellerValues = Pick<Seller, 'name' | 'color' | 'hidden' | 'commissionBasisPoints'>;
 
 const MAX_BADGE_DIGITS = 4;
-
-export const isNumericName = (name: string) => /^\d+$/.test(name);
-
-const stripLeadingZeros = (name: string) =>
-  isNumericName(name) ? name.replace(/^0+(?=\d)/, '') : name;
 
 /** Returns the key under which seller names are unique: `Zoë` equals ` zoë `, `007` equals `7`. */
 export function toSellerNameKey(name: string): string {
@@ -50,28 +45,6 @@ export function sortSellers(sellers: Seller[]): Seller[] {
 
 export function hasMostlyNumericNames(sellers: Seller[]): boolean {
   return sellers.filter(({ name }) => isNumericName(name)).length * 2 > sellers.length;
-}
-
-/** Returns the `items` whose name contains `query`: exact matches first, then prefix matches. */
-export function searchByName<T>(items: T[], query: string, getName: (item: T) => string): T[] {
-  const queryKey = stripLeadingZeros(toSearchKey(query));
-  if (queryKey === '') {
-    return items;
-  }
-  const exactMatches: T[] = [];
-  const prefixMatches: T[] = [];
-  const otherMatches: T[] = [];
-  for (const item of items) {
-    const nameKey = stripLeadingZeros(toSearchKey(getName(item)));
-    if (nameKey === queryKey) {
-      exactMatches.push(item);
-    } else if (nameKey.startsWith(queryKey)) {
-      prefixMatches.push(item);
-    } else if (nameKey.includes(queryKey)) {
-      otherMatches.push(item);
-    }
-  }
-  return [...exactMatches, ...prefixMatches, ...otherMatches];
 }
 
 export function findSellerByName(sellers: Seller[], name: string): Seller | undefined {

@@ -35,6 +35,11 @@ export function toSearchKey(text: string): string {
     .replace(/[^ -~]/g, character => SEARCH_REPLACEMENTS[character] ?? character);
 }
 
+export const isNumericName = (name: string) => /^\d+$/.test(name);
+
+export const stripLeadingZeros = (name: string) =>
+  isNumericName(name) ? name.replace(/^0+(?=\d)/, '') : name;
+
 /** Wraps `transform` so that it runs once for each distinct text. */
 export function cacheByText(transform: (text: string) => string): (text: string) => string {
   const resultsByText = new Map<string, string>();

@@ -158,13 +158,13 @@ describe.each([CORRUPT_VALUE, '{"byEventId":"5"}'])('the unreadable value %s', v
     expect(app.state.launch.isCartLost).toBe(true);
   });
 
-  it('gives way to a cart that can be sold', async () => {
+  it('is replaced by a cart that can be sold', async () => {
     const app = await originalApp.relaunch({ carts: value });
 
     await expect(app.sell(100)).resolves.toMatchObject({ number: 4, totalMinor: 100 });
   });
 
-  it('gives way to the default settings, without a lost cart', async () => {
+  it('is replaced by the default settings, without a lost cart', async () => {
     originalApp.dispatch(settingsChanged({ language: 'de' }));
     await originalApp.flush();
 

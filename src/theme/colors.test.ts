@@ -16,14 +16,17 @@ function calculateContrast(...colors) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-// The browser's contrast check cannot judge a gradient, and meets only some seller colours.
+// The browser's contrast check cannot judge a gradient, and meets only some seller colors.
 describe.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('the %s theme', (colorScheme, colors) => {
-  it.each(['headerStart', 'headerEnd'])('has a contrast of 4.5 for header text on %s', ground => {
-    expect(calculateContrast(colors.onHeader, colors[ground])).toBeGreaterThanOrEqual(4.5);
-  });
+  it.each(['headerStart', 'headerEnd'])(
+    'has a contrast of 4.5 for header text on %s',
+    background => {
+      expect(calculateContrast(colors.onHeader, colors[background])).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 
   it.each(Object.entries(SELLER_COLORS))('has a contrast of 4.5 on the %s fill', (_name, color) => {
     const { fill, onFill } = getSellerShades(color, colorScheme);

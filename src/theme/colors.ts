@@ -18,7 +18,7 @@ export const lightColors = {
   headerStart: '#14532D',
   headerEnd: '#15803D',
   onHeader: '#FFFFFF',
-  /** The ground of toasts and count badges, with the colours that are legible on it. */
+  /** The background of toasts and count badges, with the colors that are legible on it. */
   inverseSurface: '#111827',
   onInverse: '#FFFFFF',
   inversePrimary: '#4ADE80',
@@ -58,5 +58,5 @@ export const darkColors: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-/** The colours of the logo and the launch screen, which are the same in both themes. */
+/** The colors of the logo and the launch screen, which are the same in both themes. */
 export const brandColors = { green: '#15803D', white: '#FFFFFF' };

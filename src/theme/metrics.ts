@@ -20,9 +20,12 @@ export const shadows = {
 
 export const MOTION_DURATION_MS = 180;
 
-/** Centres content at a readable width on a tablet. */
+/** Centers content at a readable width on a tablet. */
 export const centeredContent = {
   width: '100%',
   maxWidth: sizes.maxContentWidth,
   alignSelf: 'center',
 } as const;
+
+/** Makes a flex item shrink to its minimum before its siblings shrink. */
+export const shrinkFirst = { flexShrink: 1000 };

@@ -6,6 +6,7 @@ const bold = 'Inter-Bold';
 
 export const typography = {
   tab: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
+  tileSmall: { fontFamily: semiBold, fontSize: 12, lineHeight: 14 },
   secondary: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   detail: { fontFamily: medium, fontSize: 15, lineHeight: 20 },
@@ -23,7 +24,3 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
-
-/** Limits of the system text size: for running text, and for text in a control of fixed size. */
-export const MAX_FONT_SCALE = 2;
-export const MAX_CONTROL_FONT_SCALE = 1.3;

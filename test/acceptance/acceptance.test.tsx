@@ -36,7 +36,7 @@ function disableNetwork() {
 
 const getBarColor = row => row.findAllByType(Rect).at(-1).props.fill;
 
-it('1. shows the empty state at first launch, without a network request', async () => {
+it('shows the empty state at first launch, without a network request', async () => {
   const sendRequest = disableNetwork();
 
   await renderApp();
@@ -45,7 +45,7 @@ it('1. shows the empty state at first launch, without a network request', async 
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
-it('2. opens Sellers with "Me" after creating an event', async () => {
+it('opens Sellers with "Me" after creating an event', async () => {
   await renderApp();
   await press('Create event');
   await enterText('Name', 'Spring Sale');
@@ -57,7 +57,7 @@ it('2. opens Sellers with "Me" after creating an event', async () => {
   expect(getButton('Me, No sales yet, $0.00')).toBeOnTheScreen();
 });
 
-it('3. adds three taps on a quick item to one line', async () => {
+it('adds three taps on a quick item to one line', async () => {
   await renderCheckout({ quickItems: [BOOK] });
 
   await press('Book, $2.00, Ana');
@@ -68,7 +68,7 @@ it('3. adds three taps on a quick item to one line', async () => {
   expect(getAmount('Total, $6.00')).toBeOnTheScreen();
 });
 
-it('4. adds a custom item', async () => {
+it('adds a custom item', async () => {
   await renderCheckout();
 
   await press('Custom');
@@ -80,7 +80,7 @@ it('4. adds a custom item', async () => {
   expect(getAmount('Total, $7.50')).toBeOnTheScreen();
 });
 
-it('5. shows the change, stores the sale and empties the cart', async () => {
+it('shows the change, stores the sale and empties the cart', async () => {
   await renderCheckout({ cart: [{ unitPriceMinor: 1350 }] });
 
   await press('Pay');
@@ -95,7 +95,7 @@ it('5. shows the change, stores the sale and empties the cart', async () => {
   expect(getButton('Lamp, #1 · 10:00 AM · 1 item, $13.50, Ana')).toBeOnTheScreen();
 });
 
-it('6. refuses cash below the total', async () => {
+it('refuses cash below the total', async () => {
   await renderCheckout({ cart: [{ unitPriceMinor: 1000 }] });
 
   await press('Pay');
@@ -105,7 +105,7 @@ it('6. refuses cash below the total', async () => {
   expect(screen.getByText('Not enough cash')).toBeOnTheScreen();
 });
 
-it('7. splits one sale between two sellers, with bars in their colours', async () => {
+it('splits one sale between two sellers, with bars in their colors', async () => {
   await renderCheckout({
     sellers: ['B', 'A'],
     quickItems: [
@@ -125,7 +125,7 @@ it('7. splits one sale between two sellers, with bars in their colours', async (
   expect(getBarColor(getButton('B, 1 sale, $6.00'))).toBe('#2563EB');
 });
 
-it('8. lowers the total and the earnings after an edit, and keeps the sale number', async () => {
+it('lowers the total and the earnings after an edit, and keeps the sale number', async () => {
   await renderTab('History', { sales: [{ lines: [{ unitPriceMinor: 400, quantity: 2 }] }] });
 
   await press(/^Lamp, #1 /);
@@ -141,7 +141,7 @@ it('8. lowers the total and the earnings after an edit, and keeps the sale numbe
   expect(getButton('Ana, 1 sale, $4.00')).toBeOnTheScreen();
 });
 
-it('9. removes a deleted sale from History and Reports, and does not reuse its number', async () => {
+it('removes a deleted sale from History and Reports, and does not reuse its number', async () => {
   await renderTab('History', {
     sales: [{ lines: [{ unitPriceMinor: 400 }] }, { lines: [{ unitPriceMinor: 600 }] }],
     cart: [{ unitPriceMinor: 100 }],
@@ -160,7 +160,7 @@ it('9. removes a deleted sale from History and Reports, and does not reuse its n
   expect(getSaleNumbers()).toEqual([3, 1]);
 });
 
-it('10. lists only the sales that match the search', async () => {
+it('lists only the sales that match the search', async () => {
   await renderTab('History', {
     sales: ['Lamp', 'Book', 'Desk lamp'].map(description => ({
       lines: [{ description, unitPriceMinor: 400 }],
@@ -172,7 +172,7 @@ it('10. lists only the sales that match the search', async () => {
   expect(getSaleNumbers()).toEqual([3, 1]);
 });
 
-it('11. completes a sale and exports one row per line while offline', async () => {
+it('completes a sale and exports one row per line while offline', async () => {
   const sendRequest = disableNetwork();
   const services = await renderCheckout(
     {
@@ -201,7 +201,7 @@ it('11. completes a sale and exports one row per line while offline', async () =
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
-it('12. disables the currency field of an event with a sale', async () => {
+it('disables the currency field of an event with a sale', async () => {
   await renderSeededApp({ sales: [{ lines: [{ unitPriceMinor: 400 }] }] });
 
   await longPress(/^Spring Sale,/);

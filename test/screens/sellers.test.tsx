@@ -29,7 +29,7 @@ it('searches a list of more than six sellers', async () => {
 });
 
 describe('seller form', () => {
-  it('preselects the least-used colour for a new seller', async () => {
+  it('preselects the least-used color for a new seller', async () => {
     await openSellers();
 
     await press('Add');
@@ -37,7 +37,7 @@ describe('seller form', () => {
     expect(getOption('Yellow')).toBeChecked();
   });
 
-  it('saves a new name and colour', async () => {
+  it('saves a new name and color', async () => {
     await openSellers();
 
     await press(/^Ben,/);

@@ -11,7 +11,7 @@ export const getHeading = name => screen.getByRole('heading', { name });
 export const queryHeading = name => screen.queryByRole('heading', { name });
 export const getOption = name => screen.getByRole('radio', { name });
 
-/** Returns a labelled amount, such as `Total, $6.00`. */
+/** Returns a labeled amount, such as `Total, $6.00`. */
 export const getAmount = name => screen.getByRole('group', { name });
 
 /** FlashList recycles its cells, so a row's position follows from `top`, not from tree order. */

@@ -13,7 +13,7 @@ import { TestApp } from './TestApp';
 /**
  * Returns storage that holds the event `Spring Sale`, written by the real thunks.
  *
- * - `sellers`: names, which get the palette's colours in order (blue, red, yellow and so on).
+ * - `sellers`: names, which get the palette's colors in order (blue, red, yellow and so on).
  * - `quickItems`: `{ label, priceMinor, seller? }`.
  * - `cart`: lines, each `{ unitPriceMinor, description?, quantity?, seller? }`.
  * - `sales`: `{ lines, cashReceivedMinor?, localTime? }`, paid exactly by default.

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useOnAppStateChange } from '../../components/hooks/useOnAppStateChange';
 import { createI18n } from '../../i18n/createI18n';
 import { createFormatters } from '../../i18n/formatters';
@@ -8,9 +8,10 @@ import { CurrencyContext, FormattersContext } from '../../i18n/hooks';
 import { resolveLocale } from '../../i18n/locale';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../state/hooks';
+import { FontScaleContext } from '../../theme/fontScale';
 import { ColorSchemeContext } from '../../theme/theme';
 
-/** Provides the language, formats and colour scheme from the settings and the device. */
+/** Provides the language, formats, color scheme and text size from the settings and the device. */
 export function PreferencesProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const [deviceLocales, setDeviceLocales] = useState(() => services.locale.getLocales());
@@ -25,6 +26,8 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
   const appearance = useAppSelector(state => state.settings.appearance);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
+  const { fontScale } = useWindowDimensions();
+
   const currency = useAppSelector(
     ({ events, openEvent }) => events[openEvent.eventId ?? '']?.event.currency ?? 'USD',
   );
@@ -34,7 +37,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
       <FormattersContext value={formatters}>
         <CurrencyContext value={currency}>
           <ColorSchemeContext value={appearance === 'system' ? deviceScheme : appearance}>
-            {children}
+            <FontScaleContext value={fontScale}>{children}</FontScaleContext>
           </ColorSchemeContext>
         </CurrencyContext>
       </FormattersContext>

@@ -9,7 +9,7 @@ import { spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 import { AmountText } from '../money/AmountText';
 import { SecondaryText } from '../ui/Text';
-import { joinLabel } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 import { layOutSegments } from './segmentLayout';
 
 const MAX_BAR_HEIGHT = 140;
@@ -24,7 +24,7 @@ interface DailyRevenueChartProps {
   chartedSellers: Seller[];
 }
 
-/** Stacked columns that start at the latest day. Each column is labelled for screen readers. */
+/** Stacked columns that start at the latest day. Each column is labeled for screen readers. */
 export function DailyRevenueChart({ days, chartedSellers }: DailyRevenueChartProps) {
   const { t } = useTranslation();
   const { formatDay, formatMonthDay } = useFormatters();

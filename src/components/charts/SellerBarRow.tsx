@@ -9,7 +9,8 @@ import { AmountText } from '../money/AmountText';
 import { Chevron } from '../ui/Row';
 import { SellerDot } from '../ui/SellerDot';
 import { SecondaryText, Text } from '../ui/Text';
-import { joinLabel, Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 
 const BAR_HEIGHT = 10;
 /** Keeps the bar of a small amount visible. */

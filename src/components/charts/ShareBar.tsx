@@ -15,7 +15,7 @@ interface ShareBarProps {
   amountsBySellerId: AmountsBySellerId;
 }
 
-/** One bar divided among the sellers. It is decorative: the same figures stand beside it as text. */
+/** One bar divided among the sellers. Screen readers skip it; Reports lists the figures. */
 export function ShareBar({ sellers, amountsBySellerId }: ShareBarProps) {
   const colors = useColors();
   const styles = useStyles();

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from './Field';
 import { Icon } from '../ui/Icon';
 import { SellerDot } from '../ui/SellerDot';
-import { joinLabel, Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 import { SELLER_COLOR_NAMES, SELLER_COLORS, type SellerColorName } from '../../domain/sellerColors';
 import type { Seller } from '../../domain/types';
 import { radius, spacing } from '../../theme/metrics';
@@ -17,7 +18,7 @@ interface ColorPickerProps {
   onChange(color: string): void;
 }
 
-/** A colour that exactly one other seller has shows that seller's initial. */
+/** A color that exactly one other seller has shows that seller's initial. */
 export function ColorPicker({ value, otherSellers, onChange }: ColorPickerProps) {
   const { t } = useTranslation();
   return (

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { MAX_CONTROL_FONT_SCALE, typography } from '../../theme/typography';
+import { typography } from '../../theme/typography';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/fontScale';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { joinLabel } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 
 interface QuantityStepperProps {
   quantity: number;

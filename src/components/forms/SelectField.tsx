@@ -4,7 +4,8 @@ import { spacing } from '../../theme/metrics';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { joinLabel, Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 import { Field, useFieldBoxStyles, type FieldTexts } from './Field';
 
 interface SelectFieldProps extends FieldTexts {

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Row } from '../ui/Row';
-import { joinLabel, Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 
 interface SwitchRowProps {
   title: string;

@@ -1,9 +1,18 @@
-import { useContext, useState, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { spacing } from '../../theme/metrics';
+import { MOTION_DURATION_MS, spacing } from '../../theme/metrics';
 import { ColorSchemeContext, createThemedStyles, useColors } from '../../theme/theme';
-import { MAX_CONTROL_FONT_SCALE, typography } from '../../theme/typography';
+import { typography } from '../../theme/typography';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/fontScale';
 import { IconButton } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -24,6 +33,8 @@ export function TextField({
   icon,
   unit,
   trailing,
+  autoFocus,
+  ref,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
@@ -31,11 +42,25 @@ export function TextField({
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+
+  // Focusing at mount can keep the previous field's keyboard open, and Android then sends no
+  // keyboard event for a new sheet to move on.
+  useEffect(() => {
+    if (!autoFocus) {
+      return undefined;
+    }
+    const timer = setTimeout(() => input.current?.focus(), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
         {icon && <Icon name={icon} />}
         <TextInput
+          ref={input}
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

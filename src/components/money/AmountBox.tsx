@@ -3,7 +3,8 @@ import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { Text } from '../ui/Text';
-import { joinLabel, Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 import { FittedAmount } from './AmountText';
 
 const TONE_COLORS = { neutral: 'textSecondary', success: 'primaryText', error: 'error' } as const;
@@ -12,7 +13,7 @@ interface AmountBoxProps {
   label: string;
   amount: string;
   tone?: keyof typeof TONE_COLORS;
-  /** The colour of the amount in a neutral box. */
+  /** The color of the amount in a neutral box. */
   amountColor?: 'text' | 'textSecondary' | 'error';
   /** Makes the box one of several that can receive the keypad's input. */
   selection?: { isSelected: boolean; onSelect(): void };

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
 import { countUntypedCharacters } from '../../domain/amountEntry';
 import { useMoney } from '../../i18n/hooks';
-import { sizes, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useContentWidth } from '../hooks/useContentWidth';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
-import { joinLabel } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 import { AmountText } from './AmountText';
 import type { AmountInput } from './useAmountInput';
 
@@ -24,7 +25,7 @@ export function AmountDisplay({ label, input, isError = false, accessory }: Amou
   const colors = useColors();
   const money = useMoney();
   const isShortWindow = useIsShortWindow();
-  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.lg;
+  const width = useContentWidth();
   const text = money.format(input.amountMinor ?? 0);
   const digitsEnd = text.search(/\D*$/);
   const typedEnd = digitsEnd - countUntypedCharacters(input.entry, money.decimals);

@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
+import { useFontScale } from '../../theme/fontScale';
+import { useContentWidth } from '../hooks/useContentWidth';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -33,12 +34,12 @@ interface AmountShortcutsProps {
 export function AmountShortcuts({ shortcuts, input }: AmountShortcutsProps) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const { width, fontScale } = useWindowDimensions();
-  const rowWidth = Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg;
-  const scale = Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
+
+  const rowWidth = useContentWidth();
+  const fontScale = useFontScale();
   return (
     <View style={[styles.row, isShortWindow && styles.shortRow]}>
-      {takeFittingShortcuts(shortcuts, rowWidth, scale).map(({ label, amountMinor }) => {
+      {takeFittingShortcuts(shortcuts, rowWidth, fontScale).map(({ label, amountMinor }) => {
         const isSelected = input.entry.isPreset && input.amountMinor === amountMinor;
         return (
           <Touchable

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_CONTROL_FONT_SCALE, typography } from '../../theme/typography';
+import { StyleSheet, View } from 'react-native';
+import { typography } from '../../theme/typography';
+import { useFontScale } from '../../theme/fontScale';
 import { Text, type TextProps } from '../ui/Text';
 
 const DEFAULT_MAX_WIDTH = 140;
@@ -33,7 +34,7 @@ export function AmountText({
   children = text,
   ...props
 }: AmountTextProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
+  const fontScale = useFontScale();
   const { fontSize, lineHeight } = typography[variant];
   const size = {
     fontSize: Math.min(fontSize * fontScale, maxWidth / estimateWidthInEms(text)),
@@ -42,7 +43,7 @@ export function AmountText({
   return (
     <Text
       variant={variant}
-      allowFontScaling={false}
+
       numberOfLines={1}
       style={[styles.amount, isStruck && styles.struck, size, style]}
       {...props}

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { QuickItem, Seller } from '../../domain/types';
 import { useMoney } from '../../i18n/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles, useColors, useSellerShades } from '../../theme/theme';
+import { useContentWidth } from '../hooks/useContentWidth';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { SellerDot } from '../ui/SellerDot';
 import { Text } from '../ui/Text';
-import { joinLabel, Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 import { AmountText } from './AmountText';
 
 export const TILE_COLUMN_COUNT = 3;
@@ -21,9 +23,8 @@ const MAX_PRICE_LENGTH_BESIDE_DOT = 8;
 const MAX_LARGE_LABEL_LENGTH = 9;
 
 export function useTileSize(): { width: number; height: number } {
-  const { width } = useWindowDimensions();
   const baseHeight = useIsShortWindow() ? sizes.tile - spacing.sm : sizes.tile;
-  const gridWidth = Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg;
+  const gridWidth = useContentWidth();
   return {
     width: (gridWidth - (TILE_COLUMN_COUNT - 1) * spacing.sm) / TILE_COLUMN_COUNT,
     height: useIsLargeText() ? baseHeight + spacing.lg : baseHeight,
@@ -69,9 +70,9 @@ export function ItemTile({ item, seller, quantity = 0, onPress }: ItemTileProps)
     >
       <View style={styles.labelRow}>
         <Text
-          variant={isLabelLong ? 'tab' : 'chip'}
+          variant={isLabelLong ? 'tileSmall' : 'chip'}
           numberOfLines={isLabelLong ? 2 : 1}
-          style={[styles.label, isLabelLong && styles.longLabel, { color }]}
+          style={[styles.label, { color }]}
         >
           {item.label}
         </Text>
@@ -106,7 +107,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   labelRow: { flexDirection: 'row', gap: spacing.xxs },
   label: { flex: 1, minWidth: 0 },
-  longLabel: { lineHeight: 14 },
+
   priceRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   badge: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeypadKey } from '../../domain/amountEntry';
 import { useMoney } from '../../i18n/hooks';
-import { radius, sizes, spacing } from '../../theme/metrics';
+import { radius, shrinkFirst, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -78,8 +78,8 @@ const useStyles = createThemedStyles(colors => ({
   keypad: {
     height: getKeypadHeight(sizes.button),
     minHeight: getKeypadHeight(sizes.touchTarget),
-    // The keys give up their spare height before the rest of the sheet has to scroll.
-    flexShrink: 1000,
+    // The keys shrink to `minHeight` before the rest of the sheet has to scroll.
+    ...shrinkFirst,
     gap: KEY_GAP,
   },
   row: { flex: 1, flexDirection: 'row', gap: spacing.sm },

@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { IsClosingContext } from './OverlayProvider';
 import { Scrim } from './Scrim';
+import { useModalProps } from './useModalProps';
 
 export interface ConfirmOptions {
   title: string;
@@ -36,18 +37,13 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const cancel = () => onAnswer(false);
+  const modalProps = useModalProps(title, cancel);
   useAndroidBack(cancel, !useContext(IsClosingContext));
 
   return (
     <Scrim onPress={cancel}>
       <View style={styles.container}>
-        <View
-          role="alertdialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={cancel}
-          style={styles.dialog}
-        >
+        <View role="alertdialog" {...modalProps} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.texts}>
             <Text role="heading" variant="title">
               {title}

@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useRef, useState, type ReactNod
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
 import { IsTopLayerContext } from './layer';
+import { hideActionToast } from './toast';
 
 /** Shows the sheet or dialog that `render` returns, until it calls `close`. */
 type ShowOverlay = (render: (close: () => void) => ReactNode) => void;
@@ -52,6 +53,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       );
     };
     const element = render(close);
+    hideActionToast();
     openIds.current = [...openIds.current, id];
     Keyboard.dismiss();
     setOverlays(current => [...current, { id, element, isClosing: false, isTopLayer }]);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/metrics';
+import { shrinkFirst, spacing } from '../../theme/metrics';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsLargeText } from '../hooks/useIsLargeText';
@@ -10,6 +10,7 @@ import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/Button';
 import { Columns } from '../ui/Columns';
+import { FormScrollView } from '../ui/FormScrollView';
 import { SecondaryText, Text } from '../ui/Text';
 import { SheetFrame } from './SheetFrame';
 import { useDiscardGuard } from './useConfirm';
@@ -93,14 +94,13 @@ export function Sheet({
         {hasList ? (
           <View style={[styles.list, { gap }]}>{children}</View>
         ) : (
-          <ScrollView
+          <FormScrollView
             style={styles.scroll}
             contentContainerStyle={{ gap }}
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {error !== undefined && <Banner tone="error" message={error} />}
         {!isKeyboardVisible && keys}
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   title: { flexShrink: 1 },
-  titleNote: { flexShrink: 100 },
+  titleNote: shrinkFirst,
   content: { flexShrink: 1, paddingHorizontal: spacing.lg },
   list: { flex: 1 },
   scroll: { flexGrow: 0, flexShrink: 1 },

@@ -7,6 +7,7 @@ import { createThemedStyles } from '../../theme/theme';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { IsClosingContext } from './OverlayProvider';
 import { Scrim } from './Scrim';
+import { useModalProps } from './useModalProps';
 
 const HANDLE_HEIGHT = 16;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
@@ -34,6 +35,8 @@ export function SheetFrame({
   const maxHeight = availableHeight - HANDLE_HEIGHT;
   const sheet = useRef<BottomSheet>(null);
   const isClosing = useContext(IsClosingContext);
+
+  const modalProps = useModalProps(label, onRequestClose);
 
   useAndroidBack(onRequestClose, !isClosing);
   useEffect(() => {
@@ -71,9 +74,7 @@ export function SheetFrame({
             <BottomSheetView>
               <View
                 role="dialog"
-                aria-modal
-                aria-label={label}
-                onAccessibilityEscape={onRequestClose}
+                {...modalProps}
                 style={isFullHeight ? { height: maxHeight } : { maxHeight }}
               >
                 {children}

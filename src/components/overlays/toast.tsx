@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme/theme';
 import { TextButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { joinLabel } from '../ui/Touchable';
+import { joinLabel } from '../ui/joinLabel';
 
 const TONE_ICONS = {
   success: { name: 'check-circle', color: 'inversePrimary' },
@@ -25,14 +25,21 @@ export interface ToastOptions {
   action?: { label: string; onPress(): void };
 }
 
+let hasAction = false;
+
 export function showToast(options: ToastOptions): void {
+  hasAction = options.action !== undefined;
   const visibilityTime = options.tone === 'success' ? SUCCESS_VISIBILITY_MS : DEFAULT_VISIBILITY_MS;
   Toast.show({ type: 'app', props: options, visibilityTime });
   AccessibilityInfo.announceForAccessibility(joinLabel(options.message, options.detail));
 }
 
-export function hideToast(): void {
-  Toast.hide();
+/** Withdraws an offered Undo, which would change the cart behind a sheet that shows its total. */
+export function hideActionToast(): void {
+  if (hasAction) {
+    hasAction = false;
+    Toast.hide();
+  }
 }
 
 function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) {
@@ -65,6 +72,8 @@ function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) 
         <TextButton
           label={action.label}
           color="inversePrimary"
+          // The toast's swipe handler would take over a tap that moves by 2 points.
+          cancelable={false}
           onPress={() => {
             hide();
             action.onPress();
@@ -78,7 +87,7 @@ function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) 
 // The library renders its default type, `success`, until the first toast is shown.
 const toastConfig: ToastConfig = { app: params => <ToastCard {...params} />, success: () => null };
 
-/** Shows toasts. When several hosts are mounted, the latest one receives them. */
+/** Shows toasts. Of several mounted hosts, the one that rendered last receives them. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;

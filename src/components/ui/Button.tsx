@@ -4,7 +4,8 @@ import { radius, sizes, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { joinLabel, Touchable } from './Touchable';
+import { Touchable } from './Touchable';
+import { joinLabel } from './joinLabel';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -105,11 +106,13 @@ interface TextButtonProps {
   label: string;
   onPress(): void;
   color?: ColorName;
+  /** Whether a parent's gesture can interrupt the press. */
+  cancelable?: boolean;
 }
 
-export function TextButton({ label, onPress, color = 'primaryText' }: TextButtonProps) {
+export function TextButton({ label, color = 'primaryText', ...props }: TextButtonProps) {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.textButton}>
+    <Touchable label={label} style={styles.textButton} {...props}>
       <Text variant="chip" color={color} numberOfLines={1}>
         {label}
       </Text>
@@ -128,7 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   small: { minHeight: sizes.touchTarget, borderRadius: radius.key },
-  // Starting from the label's width lets a long translation take space from its neighbour.
+  // Starting from the label's width lets a long translation take space from its neighbor.
   flexible: { flexShrink: 1, flexBasis: 'auto', minWidth: '30%' },
   evenWidth: { flexBasis: 0 },
   label: { flexShrink: 1 },

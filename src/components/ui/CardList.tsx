@@ -6,7 +6,7 @@ import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { useScrollToTopOnChange } from '../hooks/useScrollToTopOnChange';
 import { Divider } from './Card';
-import { SectionHeader } from './Row';
+import { SectionHeader } from './SectionHeader';
 
 interface CardListSection<Item> {
   title?: string;

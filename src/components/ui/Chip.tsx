@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { Icon, type IconName } from './Icon';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,18 +28,6 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
   );
 }
 
-export function Badge({ label, icon }: { label: string; icon?: IconName }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.badge}>
-      {icon && <Icon name={icon} size={15} color="primaryText" />}
-      <Text variant="secondaryStrong" color="primaryText" numberOfLines={1}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(colors => ({
   chip: {
     height: sizes.touchTarget,
@@ -52,13 +39,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingHorizontal: spacing.md - spacing.xxs,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.primaryTint,
-  },
 }));

@@ -84,7 +84,8 @@ function BackButton() {
       size={30}
       color="onHeader"
       label={t('common.back')}
-      onPress={() => navigation.dispatch(StackActions.pop())}
+      // The second touch of a double tap arrives after this screen has lost the focus.
+      onPress={() => navigation.isFocused() && navigation.dispatch(StackActions.pop())}
     />
   );
 }

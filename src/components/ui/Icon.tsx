@@ -13,7 +13,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** A colour outside the theme, such as a seller's. Replaces `color`. */
+  /** A color outside the theme, such as a seller's. Replaces `color`. */
   customColor?: string;
 }
 

@@ -6,7 +6,8 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AmountText } from '../money/AmountText';
 import { Icon, type IconName } from './Icon';
 import { SecondaryText, Text } from './Text';
-import { joinLabel, Touchable } from './Touchable';
+import { Touchable } from './Touchable';
+import { joinLabel } from './joinLabel';
 
 interface RowProps {
   title: string;
@@ -129,17 +130,6 @@ export function Chevron() {
   );
 }
 
-export function SectionHeader({ title, detail }: { title: string; detail?: string }) {
-  return (
-    <View style={styles.sectionHeader}>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {detail !== undefined && <SecondaryText>{detail}</SecondaryText>}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.row,
@@ -153,13 +143,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   value: { maxWidth: '40%' },
   chevron: { marginHorizontal: -spacing.xs - spacing.xxs },
-  sectionHeader: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.xs,
-  },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centeredContent, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   header: ReactNode;
@@ -14,18 +16,24 @@ interface ScreenProps {
 
 export function Screen({ header, footer, hasTextInput = false, children }: ScreenProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" enabled={hasTextInput} style={styles.screen}>
       {header}
       <View style={styles.body}>{children}</View>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-          <View style={styles.footerRow}>{footer}</View>
-        </View>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
+  );
+}
+
+function Footer({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useIsKeyboardVisible() ? 0 : insets.bottom;
+  return (
+    <View style={[styles.footer, { paddingBottom }]}>
+      <View style={styles.footerRow}>{children}</View>
+    </View>
   );
 }
 
@@ -34,12 +42,11 @@ export function ScrollBody({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[styles.scrollContent, { paddingBottom: spacing.lg + insets.bottom }]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -11,7 +11,7 @@ const FONT_RATIOS = [0.46, 0.46, 0.42, 0.38, 0.3];
 interface SellerDotProps {
   seller: Pick<Seller, 'name' | 'color'>;
   size?: number;
-  /** Adds a ring, for a dot on the seller's own colour. */
+  /** Adds a ring, for a dot on the seller's own color. */
   isOutlined?: boolean;
 }
 
@@ -30,7 +30,7 @@ export function SellerDot({ seller, size = 40, isOutlined = false }: SellerDotPr
     >
       <Text
         variant="heading"
-        allowFontScaling={false}
+
         style={{ color: onFill, fontSize, lineHeight: Math.round(fontSize * 1.25) }}
       >
         {text}

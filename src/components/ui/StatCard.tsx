@@ -4,7 +4,7 @@ import { FittedAmount } from '../money/AmountText';
 import { Card } from './Card';
 import { IconCircle, type IconName } from './Icon';
 import { SecondaryText } from './Text';
-import { joinLabel } from './Touchable';
+import { joinLabel } from './joinLabel';
 
 /** A longer value would shrink below a legible size beside the icon. */
 const MAX_LENGTH_WITH_ICON = 11;

@@ -1,12 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE, useFontScale } from '../../theme/fontScale';
 import { useColors } from '../../theme/theme';
-import {
-  MAX_CONTROL_FONT_SCALE,
-  MAX_FONT_SCALE,
-  typography,
-  type TextVariant,
-} from '../../theme/typography';
+import { typography, type TextVariant } from '../../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,16 +10,22 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** Text that is limited to `numberOfLines` sits in a control, so it scales less than running text. */
+/**
+ * Follows the system text size, with a lower limit when `numberOfLines` restricts its space. The
+ * scale is applied here, because Android's `maxFontSizeMultiplier` does not limit the line height.
+ */
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const colors = useColors();
-  return (
-    <NativeText
-      maxFontSizeMultiplier={props.numberOfLines ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
-      {...props}
-    />
-  );
+  const fontScale = useFontScale(props.numberOfLines ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE);
+  const { fontFamily, fontSize, lineHeight } = typography[variant];
+  const variantStyle = {
+    fontFamily,
+    fontSize: fontSize * fontScale,
+    lineHeight: lineHeight * fontScale,
+    color: colors[color],
+    textAlign: align,
+  };
+  return <NativeText allowFontScaling={false} style={[variantStyle, style]} {...props} />;
 }
 
 export function SecondaryText(props: TextProps) {

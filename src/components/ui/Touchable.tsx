@@ -27,11 +27,6 @@ export function Touchable({ label, role = 'button', style, onPress, ...props }: 
   );
 }
 
-/** Joins the parts of an accessible name, skipping absent ones. */
-export function joinLabel(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(', ');
-}
-
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
 });

@@ -4,7 +4,7 @@ it.each(['=1+1', '=1+1\nx', '+1', '-1', '@SUM(A1)'])('prefixes %j with an apostr
   expect(toTextCell(text)).toBe(`'${text}`);
 });
 
-it('leaves an operator inside the text alone', () => {
+it('does not escape an operator inside the text', () => {
   expect(toTextCell('T-shirt')).toBe('T-shirt');
 });
 
@@ -15,7 +15,7 @@ it.each(['007', '3-4', '1/2', '1e5', '10:30', '1,50', '50%', '$5', '978030640615
   },
 );
 
-it.each(['137', '3 books'])('leaves %s as it is', text => {
+it.each(['137', '3 books'])('does not escape %s', text => {
   expect(toTextCell(text)).toBe(text);
 });
 

@@ -36,7 +36,7 @@ export function AddSellersScreen({ navigation }: ScreenProps<'AddSellers'>) {
   const { names, skipped, issue } = useMemo(() => parseSellerList(text, sellers), [text, sellers]);
   const addedNames = issue ? [] : names;
 
-  const [save, isSaving] = useSaveAndLeave(text.trim() !== '', async leave => {
+  const [saveSellers, isSaving] = useSaveAndLeave(text.trim() !== '', async leave => {
     const count = await dispatch(createSellersFromList(text));
     showToast({ tone: 'success', message: t('addSellers.added', { count }) });
     leave(navigation.goBack);
@@ -70,7 +70,7 @@ export function AddSellersScreen({ navigation }: ScreenProps<'AddSellers'>) {
           }
           isDisabled={addedNames.length === 0}
           isBusy={isSaving}
-          onPress={save}
+          onPress={saveSellers}
         />
       }
     >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../components/hooks/useToday';
-import { hideToast } from '../../components/overlays/toast';
+import { hideActionToast } from '../../components/overlays/toast';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
@@ -20,8 +20,7 @@ export function CheckoutScreen() {
   const navigation = useAppNavigation();
 
   function openPayment() {
-    // A pending Undo would change the cart behind the total due.
-    hideToast();
+    hideActionToast();
     navigation.navigate('Payment');
   }
 

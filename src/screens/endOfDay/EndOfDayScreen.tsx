@@ -9,11 +9,12 @@ import { Chip } from '../../components/ui/Chip';
 import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header, HeaderAmount } from '../../components/ui/Header';
-import { AmountRow, SectionHeader } from '../../components/ui/Row';
+import { AmountRow } from '../../components/ui/Row';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Screen } from '../../components/ui/Screen';
 import { StatCard } from '../../components/ui/StatCard';
 import { calculateEndOfDay } from '../../domain/endOfDay';
-import { searchByName } from '../../domain/sellers';
+import { searchByName } from '../../domain/nameSearch';
 import { useFormatters, useMoney } from '../../i18n/hooks';
 import { useAppSelector, useFocusedSelector } from '../../state/hooks';
 import {
@@ -24,7 +25,7 @@ import {
 } from '../../state/selectors/openEvent';
 import { exportPayouts } from '../../state/thunks/sharing';
 import type { ScreenProps } from '../routes';
-import { IncompleteTotalsBanner, UnreadableListBanner } from '../shared/DamageBanners';
+import { IncompleteTotalsBanner, UnreadableListBanner } from '../shared/UnreadableRecordBanners';
 import {
   MAX_SELLERS_WITHOUT_SEARCH,
   NoMatchingSellers,

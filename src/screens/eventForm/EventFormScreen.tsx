@@ -54,7 +54,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
     },
   });
 
-  const [save, isSaving] = useSaveAndLeave(formState.isDirty, leave =>
+  const [saveEvent, isSaving] = useSaveAndLeave(formState.isDirty, leave =>
     handleSubmit(async ({ commission, ...fields }) => {
       const values = { ...fields, commissionBasisPoints: parseCommission(commission) ?? 0 };
       if (!event) {
@@ -71,7 +71,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
     <Screen
       hasTextInput
       header={<Header title={t(event ? 'eventForm.editTitle' : 'eventForm.newTitle')} />}
-      footer={<Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={save} />}
+      footer={<Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={saveEvent} />}
     >
       <ScrollBody>
         <Card>

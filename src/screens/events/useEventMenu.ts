@@ -23,7 +23,7 @@ export function useEventMenu(): (overview: EventOverview) => void {
     showToast({ tone: 'success', message });
   });
 
-  const [remove] = useAsyncAction(async ({ event, summary }: EventOverview) => {
+  const [removeEvent] = useAsyncAction(async ({ event, summary }: EventOverview) => {
     const isConfirmed = await confirm({
       title: t('events.deleteTitle', { name: event.name }),
       message:
@@ -55,7 +55,7 @@ export function useEventMenu(): (overview: EventOverview) => void {
         label: t('common.delete'),
         icon: 'trash-can-outline',
         isDestructive: true,
-        onPress: () => remove(overview),
+        onPress: () => removeEvent(overview),
       },
     ]);
   };

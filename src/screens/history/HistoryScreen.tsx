@@ -11,7 +11,7 @@ import { useFocusedSelector } from '../../state/hooks';
 import { selectEvent, selectSales, selectSellersById } from '../../state/selectors/openEvent';
 import { spacing } from '../../theme/metrics';
 import { useAppNavigation } from '../routes';
-import { IncompleteTotalsBanner } from '../shared/DamageBanners';
+import { IncompleteTotalsBanner } from '../shared/UnreadableRecordBanners';
 import { SaleList } from '../shared/SaleList';
 
 export function HistoryScreen() {

@@ -48,7 +48,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
   const cash = useAmountInput(null);
   const cashReceivedMinor = cash.amountMinor ?? 0;
 
-  const [complete, isSaving] = useSaveAndLeave(false, async leave => {
+  const [submitSale, isSaving] = useSaveAndLeave(false, async leave => {
     const sale = await dispatch(completeSale(cashReceivedMinor));
     if (hasHaptics) {
       haptics.triggerTick();
@@ -59,10 +59,11 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
 
   return (
     // On iOS this screen is a native modal above the root view, so it needs its own hosts.
+    // Each save re-renders this toast host, which makes it the one that shows a failure.
     <GestureHandlerRootView style={styles.root}>
       <Sheet
         title={t('payment.title')}
-        onClose={navigation.goBack}
+        onClose={() => navigation.isFocused() && navigation.goBack()}
         isBusy={isSaving}
         keys={<CashEntry totalMinor={totalMinor} cash={cash} />}
         footer={
@@ -72,7 +73,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
             label={t('payment.complete')}
             isDisabled={validatePayment(cart, cashReceivedMinor) !== null}
             isBusy={isSaving}
-            onPress={complete}
+            onPress={submitSale}
           />
         }
       >

@@ -18,7 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectEvent, selectQuickItems, selectSellersById } from '../../state/selectors/openEvent';
 import { moveQuickItem } from '../../state/thunks/quickItems';
 import { MOTION_DURATION_MS, spacing } from '../../theme/metrics';
-import { UnreadableListBanner } from '../shared/DamageBanners';
+import { UnreadableListBanner } from '../shared/UnreadableRecordBanners';
 import { QuickItemSheet } from '../shared/QuickItemSheet';
 
 export function QuickItemsScreen() {

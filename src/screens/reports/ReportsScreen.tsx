@@ -17,7 +17,7 @@ import { useAppDispatch, useFocusedSelector } from '../../state/hooks';
 import { selectEvent, selectSaleDates } from '../../state/selectors/openEvent';
 import { exportSales } from '../../state/thunks/sharing';
 import { useAppNavigation } from '../routes';
-import { IncompleteTotalsBanner } from '../shared/DamageBanners';
+import { IncompleteTotalsBanner } from '../shared/UnreadableRecordBanners';
 import { useExport } from '../shared/useExport';
 import { RevenueCards } from './components/RevenueCards';
 import { SellerRevenueCard } from './components/SellerRevenueCard';

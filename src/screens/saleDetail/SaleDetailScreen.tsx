@@ -4,7 +4,8 @@ import { showToast } from '../../components/overlays/toast';
 import { Button } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Card';
 import { Header, HeaderAmount } from '../../components/ui/Header';
-import { AmountRow, Row, SectionHeader } from '../../components/ui/Row';
+import { AmountRow, Row } from '../../components/ui/Row';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
 import { SellerDot } from '../../components/ui/SellerDot';
 import { SecondaryText } from '../../components/ui/Text';
@@ -40,7 +41,7 @@ function SaleDetail({ sale, isDeleted }: { sale: Sale; isDeleted: boolean }) {
   const formatInstant = (instant: Timestamp) =>
     `${formatDay(toLocalDate(instant))} · ${formatTime(instant)}`;
 
-  const [remove, isRemoving] = useSaveAndLeave(false, async leave => {
+  const [removeSale, isRemoving] = useSaveAndLeave(false, async leave => {
     const isConfirmed = await confirmChange(
       { removed: sale, added: null },
       { title: t('sale.deleteTitle', { number }), confirmLabel: t('common.delete') },
@@ -52,7 +53,7 @@ function SaleDetail({ sale, isDeleted }: { sale: Sale; isDeleted: boolean }) {
     }
   });
 
-  function edit() {
+  function editSale() {
     dispatch(startSaleEdit(sale.id));
     navigation.navigate('SaleEdit', { saleId: sale.id });
   }
@@ -72,14 +73,14 @@ function SaleDetail({ sale, isDeleted }: { sale: Sale; isDeleted: boolean }) {
             icon="trash-can-outline"
             label={t('common.delete')}
             isBusy={isRemoving}
-            onPress={remove}
+            onPress={removeSale}
           />
           <Button
             flex={3}
             icon="pencil-outline"
             label={t('common.edit')}
             isDisabled={isRemoving || isDeleted}
-            onPress={edit}
+            onPress={editSale}
           />
         </>
       }

@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { calculateCartTotal } from '../../domain/cart';
+import { areLinesEqual } from '../../domain/lines';
 import { applySaleDraft, validatePayment } from '../../domain/sale';
 import type { Sale } from '../../domain/types';
 import { useMoney } from '../../i18n/hooks';
@@ -61,9 +62,9 @@ function DraftPanel({ sale }: { sale: Sale }) {
   const isDirty =
     cashReceivedMinor !== sale.cashReceivedMinor ||
     draft.discountedTotalMinor !== null ||
-    JSON.stringify(draft.lines) !== JSON.stringify(initialLines);
+    !areLinesEqual(draft.lines, initialLines);
 
-  const [save, isSaving] = useSaveAndLeave(isDirty, async leave => {
+  const [saveDraft, isSaving] = useSaveAndLeave(isDirty, async leave => {
     if (isDirty) {
       const editedSale = applySaleDraft(sale, draft, cashReceivedMinor, sale.createdAt);
       const isConfirmed = await confirmChange(
@@ -114,7 +115,7 @@ function DraftPanel({ sale }: { sale: Sale }) {
           label={t('common.save')}
           isDisabled={validatePayment(draft, cashReceivedMinor) !== null}
           isBusy={isSaving}
-          onPress={save}
+          onPress={saveDraft}
         />
       }
     />

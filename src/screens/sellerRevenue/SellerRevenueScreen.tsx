@@ -4,7 +4,7 @@ import { SellerBarRow } from '../../components/charts/SellerBarRow';
 import { CardList } from '../../components/ui/CardList';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
-import { searchByName } from '../../domain/sellers';
+import { searchByName } from '../../domain/nameSearch';
 import { useFormatters } from '../../i18n/hooks';
 import { useReport } from '../reports/useReport';
 import type { ScreenProps } from '../routes';

@@ -11,13 +11,13 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { SellerDot } from '../../components/ui/SellerDot';
 import { calculateSellerTotals, type SellerTotal } from '../../domain/reports';
-import { searchByName } from '../../domain/sellers';
+import { searchByName } from '../../domain/nameSearch';
 import type { Seller } from '../../domain/types';
 import { useMoney } from '../../i18n/hooks';
 import { useFocusedSelector } from '../../state/hooks';
 import { selectOpenOverview, selectSales, selectSellers } from '../../state/selectors/openEvent';
 import type { ScreenProps } from '../routes';
-import { IncompleteTotalsBanner } from '../shared/DamageBanners';
+import { IncompleteTotalsBanner } from '../shared/UnreadableRecordBanners';
 import { SellerFormSheet } from '../shared/SellerFormSheet';
 import { NoMatchingSellers, SellerSearchField } from '../shared/sellerSearch';
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/ui/Card';
 import { Header } from '../../components/ui/Header';
 import { IconCircle } from '../../components/ui/Icon';
-import { Row, SectionHeader } from '../../components/ui/Row';
+import { Row } from '../../components/ui/Row';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
 import { useAppSelector } from '../../state/hooks';
 import {

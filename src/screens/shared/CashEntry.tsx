@@ -5,7 +5,7 @@ import { AmountShortcuts } from '../../components/money/AmountShortcuts';
 import { Keypad } from '../../components/money/Keypad';
 import type { AmountInput } from '../../components/money/useAmountInput';
 import { Columns } from '../../components/ui/Columns';
-import { joinLabel } from '../../components/ui/Touchable';
+import { joinLabel } from '../../components/ui/joinLabel';
 import { getCashSuggestions } from '../../domain/suggestions';
 import { useMoney } from '../../i18n/hooks';
 

@@ -16,7 +16,7 @@ import { useMoney } from '../../i18n/hooks';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../state/hooks';
 import { recordPayout } from '../../state/thunks/settlement';
-import { IncompleteTotalsBanner } from './DamageBanners';
+import { IncompleteTotalsBanner } from './UnreadableRecordBanners';
 
 interface PayoutSheetProps {
   balance: SellerBalance;
@@ -38,7 +38,7 @@ export function PayoutSheet({ balance: { seller, balanceDueMinor }, onClose }: P
   const amountMinor = kind === 'return' ? -enteredMinor : enteredMinor;
   const remainingMinor = balanceDueMinor - amountMinor;
 
-  const [save, isSaving] = useAsyncAction(async () => {
+  const [savePayout, isSaving] = useAsyncAction(async () => {
     await dispatch(recordPayout({ id: payoutId, sellerId: seller.id, amountMinor }));
     onClose();
     const message = t(`${kind}.saved`, { name: seller.name, amount: money.format(enteredMinor) });
@@ -57,7 +57,7 @@ export function PayoutSheet({ balance: { seller, balanceDueMinor }, onClose }: P
           icon="check"
           label={t(`${kind}.confirm`)}
           isBusy={isSaving}
-          onPress={save}
+          onPress={savePayout}
         />
       }
     >

@@ -49,7 +49,7 @@ export function QuickItemSheet({ item, onClose }: QuickItemSheetProps) {
   const setDefaultSeller = (sellerId: string | null) =>
     setValue('defaultSellerId', sellerId, { shouldDirty: true });
 
-  const [save, isSaving] = useAsyncAction(() =>
+  const [saveItem, isSaving] = useAsyncAction(() =>
     handleSubmit(async fields => {
       const values = { ...fields, priceMinor: requirePrice(price.amountMinor) };
       await dispatch(item ? updateQuickItem(item.id, values) : createQuickItem(values));
@@ -57,7 +57,7 @@ export function QuickItemSheet({ item, onClose }: QuickItemSheetProps) {
     })(),
   );
 
-  const [remove] = useAsyncAction(async ({ id, label }: QuickItem) => {
+  const [removeItem] = useAsyncAction(async ({ id, label }: QuickItem) => {
     const isConfirmed = await confirm({
       title: t('quickItems.deleteTitle', { label }),
       message: t('quickItems.deleteMessage'),
@@ -73,12 +73,12 @@ export function QuickItemSheet({ item, onClose }: QuickItemSheetProps) {
   return (
     <Sheet
       title={t(item ? 'quickItems.editTitle' : 'quickItems.newTitle')}
-      deletion={item && { label: t('quickItems.delete'), onPress: () => remove(item) }}
+      deletion={item && { label: t('quickItems.delete'), onPress: () => removeItem(item) }}
       onClose={onClose}
       isDirty={formState.isDirty || price.amountMinor !== initialPriceMinor}
       isBusy={isSaving}
       keys={<Keypad onKeyPress={price.pressKey} />}
-      footer={<Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={save} />}
+      footer={<Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={saveItem} />}
     >
       <AmountDisplay label={t('common.price')} input={price} />
       <FormTextField
@@ -107,7 +107,9 @@ function PositionRow({ quickItemId }: { quickItemId: string }) {
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectQuickItems);
   const index = items.findIndex(item => item.id === quickItemId);
-  const [move] = useAsyncAction((toIndex: number) => dispatch(moveQuickItem(quickItemId, toIndex)));
+  const [moveItem] = useAsyncAction((toIndex: number) =>
+    dispatch(moveQuickItem(quickItemId, toIndex)),
+  );
   return (
     <View style={styles.positionRow}>
       <Text variant="detail" color="textSecondary" style={styles.position}>
@@ -118,14 +120,14 @@ function PositionRow({ quickItemId }: { quickItemId: string }) {
         color="primaryText"
         label={t('quickItems.moveEarlier')}
         isDisabled={index <= 0}
-        onPress={() => move(index - 1)}
+        onPress={() => moveItem(index - 1)}
       />
       <IconButton
         icon="arrow-right"
         color="primaryText"
         label={t('quickItems.moveLater')}
         isDisabled={index === items.length - 1}
-        onPress={() => move(index + 1)}
+        onPress={() => moveItem(index + 1)}
       />
     </View>
   );

@@ -23,8 +23,16 @@ export function SellerFormSheet({ onOpenStatement, ...options }: SellerFormSheet
   const { formatCommission } = useFormatters();
   const getIssueMessage = useIssueMessage();
   const eventBasisPoints = useAppSelector(state => selectEvent(state).commissionBasisPoints);
-  const { form, otherSellers, refusal, setHidden, save, isSaving, remove, isRemoving } =
-    useSellerForm(options);
+  const {
+    form,
+    otherSellers,
+    validationIssue,
+    setHidden,
+    saveSeller,
+    isSaving,
+    removeSeller,
+    isRemoving,
+  } = useSellerForm(options);
   const { control, formState } = form;
   const [color, hidden, commission] = useWatch({
     control,
@@ -44,11 +52,11 @@ export function SellerFormSheet({ onOpenStatement, ...options }: SellerFormSheet
   return (
     <Sheet
       title={t(seller ? 'sellerForm.editTitle' : 'sellerForm.newTitle')}
-      deletion={seller && { label: t('sellerForm.delete'), onPress: () => remove(seller) }}
+      deletion={seller && { label: t('sellerForm.delete'), onPress: () => removeSeller(seller) }}
       onClose={onClose}
       isDirty={formState.isDirty}
       isBusy={isSaving || isRemoving}
-      error={getIssueMessage(refusal)}
+      error={getIssueMessage(validationIssue)}
       footer={
         <>
           {onOpenStatement && (
@@ -59,7 +67,7 @@ export function SellerFormSheet({ onOpenStatement, ...options }: SellerFormSheet
               onPress={openStatement}
             />
           )}
-          <Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={save} />
+          <Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={saveSeller} />
         </>
       }
     >

@@ -11,7 +11,8 @@ import { Row } from '../../components/ui/Row';
 import { SellerDot } from '../../components/ui/SellerDot';
 import { SecondaryText } from '../../components/ui/Text';
 import type { KeypadKey } from '../../domain/amountEntry';
-import { findSellerByName, hasMostlyNumericNames, searchByName } from '../../domain/sellers';
+import { findSellerByName, hasMostlyNumericNames } from '../../domain/sellers';
+import { searchByName } from '../../domain/nameSearch';
 import { cleanText } from '../../domain/text';
 import { useAppSelector } from '../../state/hooks';
 import { selectSellers } from '../../state/selectors/openEvent';
@@ -92,8 +93,6 @@ export function SellerPickerSheet({
       }
     >
       <SearchField
-        // Remounting moves the focus into the field when the cashier switches to letters.
-        key={String(usesKeypad)}
         label={t('sellers.search')}
         placeholder={t(usesKeypad ? 'sellerPicker.number' : 'sellers.search')}
         value={query}

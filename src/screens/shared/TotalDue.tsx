@@ -5,7 +5,7 @@ import { useIsLargeText } from '../../components/hooks/useIsLargeText';
 import { useIsShortWindow } from '../../components/hooks/useIsShortWindow';
 import { FittedAmount } from '../../components/money/AmountText';
 import { SecondaryText } from '../../components/ui/Text';
-import { joinLabel } from '../../components/ui/Touchable';
+import { joinLabel } from '../../components/ui/joinLabel';
 import { calculateCartTotal } from '../../domain/cart';
 import { getPricedLines } from '../../domain/discount';
 import { sumLinesBySeller } from '../../domain/lines';

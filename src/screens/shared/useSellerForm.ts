@@ -34,7 +34,7 @@ export function useSellerForm({ seller, initialName = '', onCreated, onClose }: 
   const money = useMoney();
   const confirmCommissionChange = useCommissionConfirmation();
   const sellers = useAppSelector(selectSellers);
-  const [refusal, setRefusal] = useState<ValidationIssue | null>(null);
+  const [validationIssue, setValidationIssue] = useState<ValidationIssue | null>(null);
 
   const ownBasisPoints = seller?.commissionBasisPoints ?? null;
   const form = useForm({
@@ -52,7 +52,7 @@ export function useSellerForm({ seller, initialName = '', onCreated, onClose }: 
     return confirmCommissionChange(balances, money);
   }
 
-  const [save, isSaving] = useAsyncAction(() =>
+  const [saveSeller, isSaving] = useAsyncAction(() =>
     form.handleSubmit(async ({ commission, ...fields }) => {
       const values: SellerValues = {
         ...fields,
@@ -69,9 +69,9 @@ export function useSellerForm({ seller, initialName = '', onCreated, onClose }: 
     })(),
   );
 
-  const [remove, isRemoving] = useAsyncAction(async ({ id, name }: Seller) => {
+  const [removeSeller, isRemoving] = useAsyncAction(async ({ id, name }: Seller) => {
     const issue = selectSellerDeletionIssue(store.getState(), id);
-    setRefusal(issue);
+    setValidationIssue(issue);
     const isConfirmed =
       !issue &&
       (await confirm({
@@ -88,12 +88,21 @@ export function useSellerForm({ seller, initialName = '', onCreated, onClose }: 
 
   function setHidden(hidden: boolean) {
     const issue = hidden && seller ? validateSellerHiding(seller, sellers) : null;
-    setRefusal(issue);
+    setValidationIssue(issue);
     if (!issue) {
       form.setValue('hidden', hidden, { shouldDirty: true });
     }
   }
 
   const otherSellers = sellers.filter(other => other.id !== seller?.id);
-  return { form, otherSellers, refusal, setHidden, save, isSaving, remove, isRemoving };
+  return {
+    form,
+    otherSellers,
+    validationIssue,
+    setHidden,
+    saveSeller,
+    isSaving,
+    removeSeller,
+    isRemoving,
+  };
 }

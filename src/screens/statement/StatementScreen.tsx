@@ -6,7 +6,8 @@ import { Button } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header, HeaderAmount } from '../../components/ui/Header';
-import { Row, SectionHeader } from '../../components/ui/Row';
+import { Row } from '../../components/ui/Row';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Screen } from '../../components/ui/Screen';
 import type { ItemTotal } from '../../domain/reports';
 import { createStatement } from '../../domain/statement';
@@ -21,7 +22,7 @@ import {
 } from '../../state/selectors/openEvent';
 import { exportStatement } from '../../state/thunks/sharing';
 import { useAppNavigation, type ScreenProps } from '../routes';
-import { IncompleteTotalsBanner } from '../shared/DamageBanners';
+import { IncompleteTotalsBanner } from '../shared/UnreadableRecordBanners';
 import { PayoutSheet } from '../shared/PayoutSheet';
 import { SellerFormSheet } from '../shared/SellerFormSheet';
 import { useShareMenu } from '../shared/useShareMenu';

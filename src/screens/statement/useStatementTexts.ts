@@ -14,7 +14,7 @@ export interface StatementLine {
   payout?: Payout;
 }
 
-/** The labelled amounts of a statement, for the screen and for the shared message alike. */
+/** The labeled amounts of a statement, for the screen and for the shared message alike. */
 export function useStatementTexts(statement: Statement, eventName: string) {
   const { t } = useTranslation();
   const money = useMoney();

@@ -155,7 +155,7 @@ describe('deleteEvent', () => {
     expect(getEventKeys(app)).toEqual([]);
   });
 
-  it("forgets the event's cart and that it was open", async () => {
+  it("removes the event's cart and clears lastEventId", async () => {
     await app.dispatch(deleteEvent(eventId));
 
     expect(app.state.carts.byEventId).toEqual({});

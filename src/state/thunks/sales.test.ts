@@ -116,7 +116,7 @@ describe('saveSaleEdit', () => {
     expect(selectDayTotal(app.state, '2027-05-15')).toEqual({ saleCount: 1, revenueMinor: 1000 });
   });
 
-  it('leaves the live cart alone', () => {
+  it('does not change the live cart', () => {
     expect(app.cart.lines).toMatchObject([{ unitPriceMinor: 750, quantity: 1 }]);
   });
 });

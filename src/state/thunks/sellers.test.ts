@@ -25,7 +25,7 @@ it('refuses the second of two overlapping sellers with one name', async () => {
   });
 });
 
-it('gives each seller of a list the least-used colour', async () => {
+it('gives each seller of a list the least-used color', async () => {
   await app.dispatch(createSellersFromList('1-2'));
 
   expect(selectSellers(app.state).slice(2)).toMatchObject([

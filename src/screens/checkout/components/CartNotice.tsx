@@ -1,7 +1,8 @@
 import { AmountText } from '../../../components/money/AmountText';
 import { Chevron } from '../../../components/ui/Row';
 import { SecondaryText } from '../../../components/ui/Text';
-import { joinLabel, Touchable } from '../../../components/ui/Touchable';
+import { Touchable } from '../../../components/ui/Touchable';
+import { joinLabel } from '../../../components/ui/joinLabel';
 import { radius, spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
 

@@ -8,19 +8,19 @@ import { AmountText, FittedAmount } from '../../../components/money/AmountText';
 import { useShowOverlay } from '../../../components/overlays/OverlayProvider';
 import { IconButton, TextButton } from '../../../components/ui/Button';
 import { SecondaryText, Text } from '../../../components/ui/Text';
-import { joinLabel } from '../../../components/ui/Touchable';
+import { joinLabel } from '../../../components/ui/joinLabel';
 import { calculateCartTotal } from '../../../domain/cart';
 import { calculateSubtotal, countItems } from '../../../domain/lines';
 import type { Cart } from '../../../domain/types';
 import { useMoney } from '../../../i18n/hooks';
 import type { CartKind } from '../../../state/selectors/cart';
-import { radius, shadows, spacing } from '../../../theme/metrics';
+import { radius, shadows, shrinkFirst, spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
 import { useCartActions } from '../hooks/useCartActions';
 import { CartLineRow } from './CartLineRow';
 import { DiscountSheet } from './DiscountSheet';
 
-/** The least heights of the panel. The grid above scrolls when it needs more than the rest. */
+/** The minimum heights of the panel. The grid above scrolls when it needs more than the rest. */
 const PANEL_HEIGHT = 272;
 const SHORT_PANEL_HEIGHT = 232;
 const CASH_ROW_HEIGHT = 56;
@@ -160,7 +160,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.sm,
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  itemCount: { flexShrink: 100 },
+  itemCount: shrinkFirst,
   lines: { flex: 1 },
   footer: {
     flexDirection: 'row',

@@ -9,13 +9,18 @@ import { useDiscardGuard } from '../../../components/overlays/useConfirm';
 import { Button } from '../../../components/ui/Button';
 import { SecondaryText, Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { calculateCartTotal } from '../../../domain/cart';
+
 import { calculateLineTotal, calculateSubtotal, countItems } from '../../../domain/lines';
 import { getSeller } from '../../../domain/sellers';
 import type { CartLine, Seller } from '../../../domain/types';
 import { useMoney } from '../../../i18n/hooks';
 import { useAppSelector } from '../../../state/hooks';
-import { selectActiveSeller, selectCart, type CartKind } from '../../../state/selectors/cart';
+import {
+  selectActiveSeller,
+  selectCart,
+  selectCartTotal,
+  type CartKind,
+} from '../../../state/selectors/cart';
 import { selectSellersById } from '../../../state/selectors/openEvent';
 import { radius, spacing } from '../../../theme/metrics';
 import { useSellerShades } from '../../../theme/theme';
@@ -39,13 +44,12 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
   const actions = useCartActions(cartKind);
   const input = useLineInput();
   const [addedLineId, setAddedLineId] = useState<string>();
-  const isDirty = input.description.trim() !== '';
+  const isDirty = input.values !== null || input.description.trim() !== '';
   const guardDiscard = useDiscardGuard(isDirty);
 
   const typedLine = input.values && { ...input.values, sellerId: activeSeller.id };
-  const totalMinor = typedLine
-    ? calculateSubtotal([...cart.lines, typedLine])
-    : calculateCartTotal(cart);
+  const cartTotalMinor = useAppSelector(state => selectCartTotal(state, cartKind));
+  const totalMinor = typedLine ? calculateSubtotal([...cart.lines, typedLine]) : cartTotalMinor;
   const itemCount = countItems(cart.lines);
 
   /** Returns false when the cart refuses the typed line, which then stays in the sheet. */
@@ -63,7 +67,7 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
     addTypedLine(sellerId);
   }
 
-  function finish(next?: () => void) {
+  function submitLine(next?: () => void) {
     const closeAndContinue = () => {
       onClose();
       next?.();
@@ -98,7 +102,7 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
             isEvenWidth
             variant={onPay ? 'secondary' : 'primary'}
             label={t(typedLine ? 'customItem.addToCart' : 'common.done')}
-            onPress={() => finish()}
+            onPress={() => submitLine()}
           />
           {onPay && (
             <Button
@@ -106,7 +110,7 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
               isEvenWidth
               label={t('customItem.pay', { amount: money.format(totalMinor) })}
               isDisabled={!typedLine && itemCount === 0}
-              onPress={() => finish(onPay)}
+              onPress={() => submitLine(onPay)}
             />
           )}
         </>

@@ -11,7 +11,7 @@ import { Button } from '../../../components/ui/Button';
 import { RowCard } from '../../../components/ui/Card';
 import { SellerDot } from '../../../components/ui/SellerDot';
 import { SecondaryText, Text } from '../../../components/ui/Text';
-import { joinLabel } from '../../../components/ui/Touchable';
+import { joinLabel } from '../../../components/ui/joinLabel';
 import { allocateToSellers, validateDiscount, type SellerShare } from '../../../domain/discount';
 import { calculateSubtotal } from '../../../domain/lines';
 import { getSeller } from '../../../domain/sellers';
@@ -46,7 +46,7 @@ export function DiscountSheet({ cartKind, lines, onClose }: DiscountSheetProps) 
     { label: t('deal.half'), amountMinor: halfMinor },
   ];
 
-  function accept() {
+  function acceptDiscount() {
     if (discountedTotalMinor !== null && applyDiscount(discountedTotalMinor)) {
       onClose();
     }
@@ -69,7 +69,7 @@ export function DiscountSheet({ cartKind, lines, onClose }: DiscountSheetProps) 
           icon="handshake-outline"
           label={t('deal.accept')}
           isDisabled={discountedTotalMinor === null}
-          onPress={accept}
+          onPress={acceptDiscount}
         />
       }
     >

@@ -29,7 +29,7 @@ export function LineSheet({ cartKind, line, onClose }: LineSheetProps) {
     input.quantity !== line.quantity ||
     input.price.amountMinor !== line.unitPriceMinor;
 
-  function save() {
+  function saveLine() {
     if (!input.values) {
       showToast({ tone: 'error', message: t('validation.priceRequired') });
     } else if (actions.updateLine(line.id, { ...input.values, sellerId })) {
@@ -37,7 +37,7 @@ export function LineSheet({ cartKind, line, onClose }: LineSheetProps) {
     }
   }
 
-  function remove() {
+  function removeLine() {
     onClose();
     actions.removeLine(line);
   }
@@ -55,9 +55,9 @@ export function LineSheet({ cartKind, line, onClose }: LineSheetProps) {
             variant="danger"
             icon="trash-can-outline"
             label={t('cart.remove')}
-            onPress={remove}
+            onPress={removeLine}
           />
-          <Button flex={3} label={t('common.save')} onPress={save} />
+          <Button flex={3} label={t('common.save')} onPress={saveLine} />
         </>
       }
     >

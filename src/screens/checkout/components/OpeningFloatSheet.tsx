@@ -18,7 +18,7 @@ export function OpeningFloatSheet({ date, onClose }: { date: LocalDate; onClose(
   const initialMinor = cashCount?.openingFloatMinor ?? null;
   const input = useAmountInput(initialMinor);
 
-  const [save, isSaving] = useAsyncAction(async () => {
+  const [saveOpeningFloat, isSaving] = useAsyncAction(async () => {
     const countedCashMinor = cashCount?.countedCashMinor ?? null;
     await dispatch(
       saveCashCount({ date, openingFloatMinor: input.amountMinor ?? 0, countedCashMinor }),
@@ -33,7 +33,9 @@ export function OpeningFloatSheet({ date, onClose }: { date: LocalDate; onClose(
       isDirty={input.amountMinor !== initialMinor}
       isBusy={isSaving}
       keys={<Keypad onKeyPress={input.pressKey} />}
-      footer={<Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={save} />}
+      footer={
+        <Button flex={1} label={t('common.save')} isBusy={isSaving} onPress={saveOpeningFloat} />
+      }
     >
       <SecondaryText align="center">{t('cashCount.startingCashHint')}</SecondaryText>
       <AmountDisplay label={t('cashCount.startingCash')} input={input} />

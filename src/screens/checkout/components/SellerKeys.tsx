@@ -5,7 +5,7 @@ import { useTileSize } from '../../../components/money/ItemTile';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { isNumericName } from '../../../domain/sellers';
+import { isNumericName } from '../../../domain/text';
 import type { Seller } from '../../../domain/types';
 import type { CartKind } from '../../../state/selectors/cart';
 import { radius, sizes, spacing } from '../../../theme/metrics';

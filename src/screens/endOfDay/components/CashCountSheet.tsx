@@ -14,7 +14,7 @@ import { DividedRows } from '../../../components/ui/Card';
 import { Columns } from '../../../components/ui/Columns';
 import { AmountRow } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { joinLabel } from '../../../components/ui/Touchable';
+import { joinLabel } from '../../../components/ui/joinLabel';
 import {
   calculateCashVariance,
   calculateClosingCash,
@@ -55,7 +55,7 @@ export function CashCountSheet({ endOfDay, cashCount, onClose }: CashCountSheetP
       ? null
       : calculateCashVariance(endOfDay, openingFloatMinor, countedCashMinor);
 
-  const [save, isSaving] = useAsyncAction(async () => {
+  const [saveCount, isSaving] = useAsyncAction(async () => {
     await dispatch(saveCashCount({ date: endOfDay.date, openingFloatMinor, countedCashMinor }));
     onClose();
   });
@@ -75,7 +75,7 @@ export function CashCountSheet({ endOfDay, cashCount, onClose }: CashCountSheetP
           <Keypad onKeyPress={inputs[activeInput].pressKey} />
         </>
       }
-      footer={<Button flex={1} label={t('cashCount.save')} isBusy={isSaving} onPress={save} />}
+      footer={<Button flex={1} label={t('cashCount.save')} isBusy={isSaving} onPress={saveCount} />}
     >
       <Columns>
         {(['startingCash', 'counted'] as const).map(name => (

@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { PickerList } from '../../../components/ui/PickerList';
 import { Row } from '../../../components/ui/Row';
 import { CURRENCY_CODES } from '../../../domain/currency';
-import { searchByName } from '../../../domain/sellers';
+import { searchByName } from '../../../domain/nameSearch';
 import { useFormatters } from '../../../i18n/hooks';
 
 /** Listed after the current currency and before the alphabetical rest. */

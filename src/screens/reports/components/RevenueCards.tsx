@@ -6,7 +6,7 @@ import { Columns } from '../../../components/ui/Columns';
 import { IconCircle } from '../../../components/ui/Icon';
 import { StatCard } from '../../../components/ui/StatCard';
 import { SecondaryText } from '../../../components/ui/Text';
-import { joinLabel } from '../../../components/ui/Touchable';
+import { joinLabel } from '../../../components/ui/joinLabel';
 import type { Report } from '../../../domain/reports';
 import { useFormatters, useMoney } from '../../../i18n/hooks';
 import { spacing } from '../../../theme/metrics';

@@ -20,7 +20,7 @@ export function CashSheet({ draft, cashReceivedMinor, onChange, onClose }: CashS
   const totalMinor = calculateCartTotal(draft);
   const enteredMinor = cash.amountMinor ?? 0;
 
-  function accept() {
+  function acceptCash() {
     onChange(enteredMinor);
     onClose();
   }
@@ -35,7 +35,7 @@ export function CashSheet({ draft, cashReceivedMinor, onChange, onClose }: CashS
           flex={1}
           label={t('common.done')}
           isDisabled={enteredMinor < totalMinor}
-          onPress={accept}
+          onPress={acceptCash}
         />
       }
     >

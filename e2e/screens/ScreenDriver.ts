@@ -22,7 +22,7 @@ function createTranslator(language: string) {
 }
 
 /** Drives the preview in any language and passes each state that it reaches to `onState`. */
-export class Visitor {
+export class ScreenDriver {
   readonly t;
 
   constructor(
@@ -50,7 +50,7 @@ export class Visitor {
     await this.page.getByRole(role, { name: pattern }).first().click();
   }
 
-  /** Taps the button labelled by translation `key`, whatever the values of its placeholders. */
+  /** Taps the button labeled by translation `key`, whatever the values of its placeholders. */
   async tapLabel(key: string) {
     const parts = this.t(key, { skipInterpolation: true, count: 2 }).split(/{{.*?}}/);
     const source = parts.map(part => escapeRegExp(part).replace(/\s/g, '\\s')).join('.+');

@@ -1,0 +1,16 @@
+// Together, these flows reach every screen, sheet and dialog in each of its states.
+import { runEventsFlow, runFailuresFlow, runFirstLaunchFlow } from './eventFlows';
+import { runExtremesFlow, runLargeEventFlow } from './limitFlows';
+import { runCheckoutFlow, runHistoryFlow, runSetupFlow, runSettlementFlow } from './saleDayFlows';
+
+export const SCREEN_FLOWS = {
+  'first-launch': runFirstLaunchFlow,
+  events: runEventsFlow,
+  failures: runFailuresFlow,
+  checkout: runCheckoutFlow,
+  setup: runSetupFlow,
+  history: runHistoryFlow,
+  settlement: runSettlementFlow,
+  large: runLargeEventFlow,
+  extremes: runExtremesFlow,
+};

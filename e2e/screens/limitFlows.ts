@@ -1,0 +1,71 @@
+import type { ScreenDriver } from './ScreenDriver';
+
+export async function runLargeEventFlow(driver: ScreenDriver) {
+  await driver.launch('scenario=large');
+  await driver.tap('Riverside');
+  await driver.tapLabel('checkout.custom');
+  await driver.pressDigits('4');
+  await driver.tapLabel('checkout.findSeller');
+  await driver.pressDigits('13');
+  await driver.record('seller-picker');
+  await driver.pressDigits('7');
+  await driver.tap('137', 'radio');
+  await driver.record('custom-item');
+  await driver.tapLabel('common.done');
+  await driver.record('checkout');
+  await driver.tapLabel('sellers.title');
+  await driver.record('sellers');
+  await driver.goBack();
+  await driver.openTab('History');
+  await driver.record('history');
+  await driver.openTab('Reports');
+  await driver.record('reports');
+  await driver.scrollTo('reports.revenueByDay');
+  await driver.record('reports-scrolled');
+  await driver.tapLabel('reports.allSellers');
+  await driver.record('seller-revenue');
+  await driver.goBack();
+  await driver.tapLabel('endOfDay.title');
+  await driver.record('end-of-day');
+}
+
+export async function runExtremesFlow(driver: ScreenDriver) {
+  await driver.launch('scenario=extremes');
+  await driver.record('events');
+  await driver.tap('Greater');
+  await driver.record('checkout');
+  await driver.tap('Hand-knotted');
+  await driver.tap('Weihnachtsbaumschmuckset');
+  await driver.tap('Weihnachtsbaumschmuckset');
+  await driver.record('cart');
+  await driver.tapLabel('checkout.custom');
+  await driver.pressDigits('999999');
+  await driver.record('custom-item');
+  await driver.discardSheet();
+  await driver.tapLabel('cart.pay');
+  await driver.pressDigits('99999999999');
+  await driver.record('payment');
+  await driver.closeSheet();
+  await driver.openTab('History');
+  await driver.record('history');
+  await driver.tap(/#\d+ · /);
+  await driver.record('sale');
+  await driver.tapLabel('common.edit');
+  await driver.record('sale-edit');
+  await driver.goBack();
+  await driver.goBack();
+  await driver.openTab('Reports');
+  await driver.record('reports');
+  await driver.scrollTo('reports.revenueByDay');
+  await driver.record('reports-scrolled');
+  await driver.tap('Wilhelmina');
+  await driver.record('statement');
+  await driver.tapLabel('return.record');
+  await driver.record('money-returned');
+  await driver.closeSheet();
+  await driver.goBack();
+  await driver.tapLabel('endOfDay.title');
+  await driver.record('end-of-day');
+  await driver.tapLabel('cashCount.title');
+  await driver.record('cash-count');
+}
