@@ -159,7 +159,9 @@ test('a two-day event with five sellers ends with everyone paid to the cent', as
     await app.pressButton('End of day');
     await expect(app.getGroup('Revenue, $31.75')).toBeVisible();
     await expect(app.getButton('Me, This day $15.00, Other days $40.00')).toBeVisible();
-    await expect(app.getButton('Rosa, This day $2.25, Other days $8.50')).toBeVisible();
+    await expect(
+      app.getButton('Rosa, This day $2.25, Other days $28.50, Already paid $20.00'),
+    ).toBeVisible();
     await expect(app.getButton('Theo, This day $3.60, Other days $4.80')).toBeVisible();
     await expect(app.getButton('Priya, This day $7.65, Other days $5.52')).toBeVisible();
     await expect(app.getButton('Kids, This day $1.13')).toBeVisible();

@@ -1,4 +1,5 @@
 import { test, type Page } from '@playwright/test';
+import { separateClicks } from '../support/separateClicks';
 import { SCREEN_FLOWS } from './flows';
 import { VARIANTS } from './variants';
 import { ScreenDriver } from './ScreenDriver';
@@ -21,6 +22,7 @@ export function defineFlowTests({ variantNames, getTitle, onState }: FlowTests) 
       for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
         test(getTitle(flowName), async ({ page }) => {
           test.setTimeout(FLOW_TIMEOUT_MS);
+          await separateClicks(page);
           await runFlow(
             new ScreenDriver(page, variant, name =>
               onState(page, `${flowName}-${name}`, variantName),

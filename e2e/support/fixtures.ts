@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
+import { separateClicks } from './separateClicks';
 
 /** Saturday 15 May 2027, 10:00 in America/Los_Angeles, the time zone of the test browser. */
 const START_TIME = '2027-05-15T10:00:00-07:00';
@@ -13,6 +14,7 @@ export const test = base.extend<Fixtures>({
   // `setFixedTime` would stop the animations that read `Date.now`, so the clock runs from here.
   app: async ({ page }, use) => {
     await page.clock.setSystemTime(START_TIME);
+    await separateClicks(page);
     await use(new AppDriver(page));
   },
 

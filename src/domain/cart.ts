@@ -60,6 +60,13 @@ export function removeLines(cart: Cart, lineIds: string[]): Cart {
   return remainingLines.length === cart.lines.length ? cart : replaceLines(cart, remainingLines);
 }
 
+/** Gives `cart` the discount of `previousCart` if it has the same lines again. */
+export function restoreDiscount(cart: Cart, previousCart: Cart): Cart {
+  return areLinesEqual(cart.lines, previousCart.lines)
+    ? { ...cart, discountedTotalMinor: previousCart.discountedTotalMinor }
+    : cart;
+}
+
 /**
  * Undoes the removal of `lineIds` from `previousCart`, keeping later changes to `cart`. The discount
  * returns when the result has the previous lines. A cart with another ID is returned unchanged.
@@ -74,9 +81,5 @@ export function restoreLines(cart: Cart, previousCart: Cart, lineIds: string[]):
       lines.splice(index, 0, line);
     }
   });
-  const hasPreviousLines = areLinesEqual(lines, previousCart.lines);
-  return {
-    ...replaceLines(cart, lines),
-    discountedTotalMinor: hasPreviousLines ? previousCart.discountedTotalMinor : null,
-  };
+  return restoreDiscount(replaceLines(cart, lines), previousCart);
 }

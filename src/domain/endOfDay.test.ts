@@ -40,7 +40,7 @@ it.each([
 
 it('lists a seller without sales that day while they have a balance', () => {
   expect(closeDay(SECOND_DAY, { sales: [buildDaySale(FIRST_DAY, 400)] }).settlements).toMatchObject(
-    [{ balance: { seller: { name: 'Ana' } }, netEarningsMinor: 0, carryOverMinor: 400 }],
+    [{ balance: { seller: { name: 'Ana' } }, netEarningsMinor: 0, otherDaysMinor: 400 }],
   );
 });
 

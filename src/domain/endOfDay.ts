@@ -12,8 +12,8 @@ export interface SellerDaySettlement {
   commissionMinor: number;
   /** The day's earnings less the day's commission. */
   netEarningsMinor: number;
-  /** Balance due less `netEarningsMinor`: positive is owed for other days, negative is paid. */
-  carryOverMinor: number;
+  /** The net earnings of all other days. */
+  otherDaysMinor: number;
 }
 
 export interface EndOfDay {
@@ -23,6 +23,8 @@ export interface EndOfDay {
   commissionMinor: number;
   /** Payouts recorded on the day, less money returned. */
   paidMinor: number;
+  /** The same for all later days. It belongs to their cash counts, not to this day's. */
+  paidLaterMinor: number;
   /** The sellers with sales on the day or a balance. */
   settlements: SellerDaySettlement[];
 }
@@ -32,7 +34,7 @@ export interface EndOfDay {
  * before, so the days sum to the commission of the event, which is rounded once.
  */
 export function calculateEndOfDay(ledger: Ledger, sales: Sale[], date: LocalDate): EndOfDay {
-  const { start } = getDayBounds(date);
+  const { start, end } = getDayBounds(date);
   const daySales = filterByDay(sales, date);
   const dayEarnings = sumEarningsBySeller(daySales);
   const priorEarnings = sumEarningsBySeller(sales.filter(sale => sale.createdAt < start));
@@ -46,8 +48,8 @@ export function calculateEndOfDay(ledger: Ledger, sales: Sale[], date: LocalDate
         calculateCommission(priorMinor + earningsMinor, balance.commissionBasisPoints) -
         calculateCommission(priorMinor, balance.commissionBasisPoints);
       const netEarningsMinor = earningsMinor - commissionMinor;
-      const carryOverMinor = balance.balanceDueMinor - netEarningsMinor;
-      return { balance, earningsMinor, commissionMinor, netEarningsMinor, carryOverMinor };
+      const otherDaysMinor = balance.earningsMinor - balance.commissionMinor - netEarningsMinor;
+      return { balance, earningsMinor, commissionMinor, netEarningsMinor, otherDaysMinor };
     });
 
   return {
@@ -56,6 +58,9 @@ export function calculateEndOfDay(ledger: Ledger, sales: Sale[], date: LocalDate
     saleCount: daySales.length,
     commissionMinor: sumBy(settlements, settlement => settlement.commissionMinor),
     paidMinor: sumBy(filterByDay(ledger.payouts, date), payout => payout.amountMinor),
+    paidLaterMinor: sumBy(ledger.payouts, payout =>
+      payout.createdAt >= end ? payout.amountMinor : 0,
+    ),
     settlements,
   };
 }

@@ -2,7 +2,7 @@ import { calculateCartTotal, createCart } from './cart';
 import { getPricedLines } from './discount';
 import { calculateLineTotal } from './lines';
 import { validateAmount } from './money';
-import type { Cart, Sale, Timestamp } from './types';
+import type { Cart, QuickItem, Sale, Timestamp } from './types';
 import { throwIfInvalid, type ValidationIssue } from './validation';
 
 export function validatePayment(cart: Cart, cashReceivedMinor: number): ValidationIssue | null {
@@ -41,7 +41,7 @@ export function createSale(cart: Cart, cashReceivedMinor: number, metadata: Sale
 }
 
 /** Returns a cart with the ID and lines of `sale`, so that editing follows the checkout rules. */
-export function createSaleDraft(sale: Sale, currency: string): Cart {
+export function createSaleDraft(sale: Sale, currency: string, quickItems: QuickItem[] = []): Cart {
   return {
     ...createCart(sale.id, currency, sale.lines[0]?.sellerId ?? null),
     lines: sale.lines.map(({ id, description, unitPriceMinor, quantity, sellerId }) => ({
@@ -50,7 +50,8 @@ export function createSaleDraft(sale: Sale, currency: string): Cart {
       unitPriceMinor,
       quantity,
       sellerId,
-      quickItemId: null,
+      // A sale does not store its quick items; the label links a line to its tile again.
+      quickItemId: quickItems.find(item => item.label === description)?.id ?? null,
     })),
   };
 }

@@ -8,6 +8,7 @@ import {
   findChangedPaidBalances,
   getBalanceStatus,
   validatePayout,
+  validateReturn,
 } from './settlement';
 
 const ana = buildSeller('Ana');
@@ -94,6 +95,16 @@ describe('validatePayout', () => {
       code: 'amountOutOfRange',
       limitMinor: 99_999_999,
     });
+  });
+});
+
+describe('validateReturn', () => {
+  it('accepts the return of everything that was paid', () => {
+    expect(validateReturn(-5000, 5000)).toBeNull();
+  });
+
+  it('refuses a return above what was paid', () => {
+    expect(validateReturn(-5001, 5000)).toEqual({ code: 'returnAbovePaid', limitMinor: 5000 });
   });
 });
 

@@ -93,3 +93,10 @@ export function validatePayout(
     ? { code: 'payoutZero' }
     : validateAmount(Math.abs(amountMinor), getPayoutLimit(balanceDueMinor));
 }
+
+/** Money returned, a negative `amountMinor`, cannot exceed what the seller has been paid. */
+export function validateReturn(amountMinor: number, paidMinor: number): ValidationIssue | null {
+  return amountMinor < 0 && -amountMinor > paidMinor
+    ? { code: 'returnAbovePaid', limitMinor: paidMinor }
+    : null;
+}

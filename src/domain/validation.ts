@@ -23,6 +23,7 @@ type ValidationCode =
   | 'tooManySellers'
   | 'tooManyQuickItems'
   | 'payoutZero'
+  | 'returnAbovePaid'
   | 'totalsIncomplete';
 
 /** A broken product rule. `code` selects the user's message; the other fields fill it in. */

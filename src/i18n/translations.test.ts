@@ -16,7 +16,7 @@ const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const TEMPLATE_KEY_PATTERNS = [
   /^(addSellers\.reasons|colors|statement\.status|tabs|validation)\./,
   /^(payout|return)\.(title|amount|before|confirm|saved|deleteTitle|deleteMessage)$/,
-  /^endOfDay\.(paid|nothingOwed)$/,
+  /^endOfDay\.(paid|nothingOwed|differences\..+)$/,
   /^settings\.(light|dark)$/,
 ];
 

@@ -128,6 +128,9 @@ const EVENT_MUTATIONS = {
     }
     getItem(event.sellers, 'name', sellerName);
     refuseIf(amountMinor === 0, 'the payout is 0');
+    const sellerPayouts = event.payouts.filter(payout => payout.sellerName === sellerName);
+    const paidMinor = sum(sellerPayouts.map(payout => payout.amountMinor));
+    refuseIf(amountMinor < 0 && paidMinor + amountMinor < 0, 'more is returned than was paid');
     event.payouts.push({ id, sellerName, amountMinor });
   },
   deletePayout(event, { id }) {

@@ -183,6 +183,29 @@ describe('limits', () => {
 });
 
 describe('Make a deal', () => {
+  it('withdraws a pending Undo, which would change the cart behind the sheet', async () => {
+    await renderCheckout({ cart: MIXED_CART });
+    await press('One less, Lamp');
+
+    await press('Make a deal');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('returns when the custom line that removed it is undone', async () => {
+    await renderCheckout({ cart: MIXED_CART });
+    await press('Make a deal');
+    await press('$12');
+    await press('Use this price');
+    await press('Custom');
+    await pressKeys('1');
+    await press('Ana');
+
+    await press('Undo');
+
+    expect(getButton('Pay $12.00')).toBeOnTheScreen();
+  });
+
   async function openDeal(keys) {
     await renderCheckout({ cart: MIXED_CART });
     await press('Make a deal');

@@ -117,6 +117,23 @@ it('asks before discarding a typed description', async () => {
 });
 
 describe('keypad', () => {
+  it('asks before a typed price is discarded', async () => {
+    await openCustomSheet();
+
+    await pressKeys('25');
+    await press('Close');
+
+    expect(queryHeading('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('refuses a quantity with a fraction instead of reading it as 15', async () => {
+    await openCustomSheet();
+
+    await enterText('Quantity', '1.5');
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
+  });
+
   it('ignores a digit past the price limit and names the limit', async () => {
     await openCustomSheet();
 
@@ -165,6 +182,18 @@ describe('keypad', () => {
 });
 
 describe('seller picker', () => {
+  it('lists a hidden seller first when their number is typed', async () => {
+    await openCustomSheet({
+      sellers: ['1', '2', '3', '4', '5', '6', '12', '120'],
+      hiddenSellers: ['12'],
+    });
+
+    await press('Find');
+    await pressKeys('12');
+
+    expect(getButton('12, Hidden')).toBeOnTheScreen();
+  });
+
   const NUMBERED_SELLERS = ['1', '2', '3', '4', '10', '11', '21'];
   const NAMED_SELLERS = ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli', 'Fay', 'Zoë'];
 

@@ -39,6 +39,23 @@ describe('day', () => {
 });
 
 describe('payouts', () => {
+  it('explains a balance with both the other days and the amount paid', async () => {
+    await openEndOfDay({
+      sales: [EARLIER_SALE, ...SALES],
+      payouts: [{ seller: 'Ana', amountMinor: 2000 }],
+    });
+
+    expect(
+      getButton('Ana, This day $70.00, Other days $5.00, Already paid $20.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not count an overpaid seller as paid', async () => {
+    await openEndOfDay({ payouts: [{ seller: 'Ben', amountMinor: 5000 }] });
+
+    expect(screen.getByText('0 of 2 paid')).toBeOnTheScreen();
+  });
+
   it('pays a seller in full with two taps', async () => {
     await openEndOfDay();
 
@@ -70,6 +87,14 @@ describe('payouts', () => {
 });
 
 describe('Count the till', () => {
+  it('names the payouts of later days, which the count leaves out', async () => {
+    await openEndOfDay({ sales: [EARLIER_SALE], payouts: [{ seller: 'Ana', amountMinor: 300 }] });
+
+    await press('Count the till, $5.00 should be left from this day');
+
+    expect(screen.getByText(/^\$3\.00 paid out on later days is not included/)).toBeOnTheScreen();
+  });
+
   async function enterCashCount(countedKeys) {
     await openEndOfDay({ payouts: PAYOUTS });
     await press(/^Count the till/);

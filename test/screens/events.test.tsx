@@ -119,7 +119,7 @@ describe('event form', () => {
     await press('Save');
 
     expect(
-      screen.getByText('Ana has already had a payout and will now be overpaid by $0.40.'),
+      screen.getByText('“Ana” has already had a payout and will now be overpaid by $0.40.'),
     ).toBeOnTheScreen();
   });
 });

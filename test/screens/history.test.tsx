@@ -93,6 +93,19 @@ it("shows a sale's lines, cash and change", async () => {
 });
 
 describe('editing a sale', () => {
+  it("adds a quick item's tap to the sale's line of that item", async () => {
+    await renderTab('History', {
+      sales: [BOOK_SALE],
+      quickItems: [{ label: 'Book', priceMinor: 500 }],
+    });
+    await press(/^Book, #1/);
+    await press('Edit');
+
+    await press('Book, $5.00, Ana, 2 in cart');
+
+    expect(getButton('Book, Ana, 3 × $5.00, $15.00')).toBeOnTheScreen();
+  });
+
   it('names the cash to give back before saving', async () => {
     await openSaleEditor();
 
@@ -216,7 +229,7 @@ describe('deleting a sale', () => {
 
     await press('Delete');
     expect(
-      screen.getByText('Ana has already had a payout and will now be overpaid by $5.00.'),
+      screen.getByText('“Ana” has already had a payout and will now be overpaid by $5.00.'),
     ).toBeOnTheScreen();
     await press('Delete');
     await pressTab('Reports');

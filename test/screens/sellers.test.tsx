@@ -85,7 +85,7 @@ describe('seller form', () => {
     await press('Save');
 
     expect(
-      screen.getByText('Ben has already had a payout and will now be overpaid by $1.00.'),
+      screen.getByText('“Ben” has already had a payout and will now be overpaid by $1.00.'),
     ).toBeOnTheScreen();
   });
 });
@@ -118,19 +118,19 @@ describe('deleting a seller', () => {
   it.each([
     {
       seed: { sales: [BEN_SALE] },
-      expectedMessage: 'Ben has sales and cannot be deleted, only hidden from checkout.',
+      expectedMessage: '“Ben” has sales and cannot be deleted, only hidden from checkout.',
     },
     {
       seed: { payouts: [{ seller: 'Ben', amountMinor: 100 }] },
-      expectedMessage: 'Ben has payouts and cannot be deleted, only hidden from checkout.',
+      expectedMessage: '“Ben” has payouts and cannot be deleted, only hidden from checkout.',
     },
     {
       seed: { cart: BEN_SALE.lines },
-      expectedMessage: 'Ben has items in the cart. Remove them first.',
+      expectedMessage: '“Ben” has items in the cart. Remove them first.',
     },
     {
       seed: { sellers: ['Ben'] },
-      expectedMessage: 'Ben is the only seller at checkout. Add or unhide another seller first.',
+      expectedMessage: '“Ben” is the only seller at checkout. Add or unhide another seller first.',
     },
   ])('is refused with "$expectedMessage"', async ({ seed, expectedMessage }) => {
     await openSellers(seed);
@@ -172,7 +172,7 @@ describe('hiding a seller', () => {
     await toggleHidden();
 
     expect(
-      screen.getByText('Ana is the only seller at checkout. Add or unhide another seller first.'),
+      screen.getByText('“Ana” is the only seller at checkout. Add or unhide another seller first.'),
     ).toBeOnTheScreen();
     expect(screen.getByRole('switch')).not.toBeChecked();
   });

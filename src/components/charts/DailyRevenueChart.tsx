@@ -77,7 +77,7 @@ interface StackedBarProps {
 function StackedBar({ segments, width, height }: StackedBarProps) {
   const colors = useColors();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, segments.length === 0 && { backgroundColor: colors.outline }]}>
       <Svg width={width} height={height}>
         {layOutSegments(segments, height, colors.outline).map(({ key, color, offset, length }) => (
           <Rect

@@ -13,7 +13,7 @@ interface QuantityStepperProps {
   onChange(quantity: number): void;
   /** The item's description, added to the buttons' accessible names. */
   itemName?: string;
-  /** The quantity can also be typed, where an empty field is 0, and minus stops at 1. */
+  /** The quantity can also be typed: empty is 0, and anything but digits is NaN. Minus stops at 1. */
   isEditable?: boolean;
 }
 
@@ -39,7 +39,7 @@ export function QuantityStepper({
         <TextInput
           aria-label={t('quantity.label')}
           value={quantity === 0 ? '' : String(quantity)}
-          onChangeText={text => onChange(Number(text.replace(/\D/g, '')))}
+          onChangeText={text => onChange(/^\s*\d*\s*$/.test(text) ? Number(text) : NaN)}
           inputMode="numeric"
           enterKeyHint="done"
           selectTextOnFocus

@@ -1,7 +1,8 @@
 import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
-import { IsTopLayerContext } from './layer';
+import { guardAgainstDoubleTap } from './doubleTap';
+import { IsTopLayerContext } from './useGuardedPress';
 import { hideActionToast } from './toast';
 
 /** Shows the sheet or dialog that `render` returns, until it calls `close`. */
@@ -54,6 +55,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
     };
     const element = render(close);
     hideActionToast();
+    guardAgainstDoubleTap();
     openIds.current = [...openIds.current, id];
     Keyboard.dismiss();
     setOverlays(current => [...current, { id, element, isClosing: false, isTopLayer }]);

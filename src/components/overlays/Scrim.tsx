@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
-import { useTopLayerHandler } from './layer';
+import { useGuardedPress } from './useGuardedPress';
 import { IsClosingContext } from './OverlayProvider';
 
 interface ScrimProps {
@@ -15,7 +15,7 @@ interface ScrimProps {
 export function Scrim({ onPress, children }: ScrimProps) {
   const colors = useColors();
   const isClosing = useContext(IsClosingContext);
-  const handlePress = useTopLayerHandler(onPress);
+  const handlePress = useGuardedPress(onPress);
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {

@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useTopLayerHandler } from '../overlays/layer';
+import { useGuardedPress } from '../overlays/useGuardedPress';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The accessible name. It starts with the visible text, for voice control. */
@@ -15,7 +15,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a role, a name and press feedback. */
 export function Touchable({ label, role = 'button', style, onPress, ...props }: TouchableProps) {
-  const handlePress = useTopLayerHandler(onPress);
+  const handlePress = useGuardedPress(onPress);
   return (
     <Pressable
       role={role}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../components/hooks/useToday';
+import { guardAgainstDoubleTap } from '../../components/overlays/doubleTap';
 import { hideActionToast } from '../../components/overlays/toast';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
@@ -21,6 +22,7 @@ export function CheckoutScreen() {
 
   function openPayment() {
     hideActionToast();
+    guardAgainstDoubleTap();
     navigation.navigate('Payment');
   }
 

@@ -58,7 +58,7 @@ export function EndOfDayScreen({ navigation, route }: ScreenProps<'EndOfDay'>) {
   const dates = [...new Set([...saleDates, today, date])];
   const revenue = money.format(endOfDay.revenueMinor);
   const progress = t('endOfDay.paidCount', {
-    paidCount: settlements.length - unpaidSettlements.length,
+    paidCount: settlements.filter(({ balance }) => balance.balanceDueMinor === 0).length,
     total: settlements.length,
   });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAmountInput } from '../../components/money/useAmountInput';
+import { guardAgainstDoubleTap } from '../../components/overlays/doubleTap';
 import { Sheet } from '../../components/overlays/Sheet';
 import { showToast, ToastHost } from '../../components/overlays/toast';
 import { Button } from '../../components/ui/Button';
@@ -49,6 +50,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
   const cashReceivedMinor = cash.amountMinor ?? 0;
 
   const [submitSale, isSaving] = useSaveAndLeave(false, async leave => {
+    guardAgainstDoubleTap();
     const sale = await dispatch(completeSale(cashReceivedMinor));
     if (hasHaptics) {
       haptics.triggerTick();

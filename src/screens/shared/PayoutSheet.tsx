@@ -30,7 +30,8 @@ export function PayoutSheet({ balance: { seller, balanceDueMinor }, onClose }: P
   const dispatch = useAppDispatch();
   const services = useServices();
   const [payoutId] = useState(() => services.generateId());
-  const input = useAmountInput(Math.abs(balanceDueMinor) || null, amountMinor =>
+  const initialMinor = Math.abs(balanceDueMinor) || null;
+  const input = useAmountInput(initialMinor, amountMinor =>
     validateAmount(amountMinor, getPayoutLimit(balanceDueMinor)),
   );
   const kind = balanceDueMinor < 0 ? 'return' : 'payout';
@@ -49,6 +50,7 @@ export function PayoutSheet({ balance: { seller, balanceDueMinor }, onClose }: P
     <Sheet
       title={t(`${kind}.title`, { name: seller.name })}
       onClose={onClose}
+      isDirty={input.amountMinor !== initialMinor}
       isBusy={isSaving}
       keys={<Keypad onKeyPress={input.pressKey} />}
       footer={

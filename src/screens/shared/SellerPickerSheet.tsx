@@ -51,7 +51,8 @@ export function SellerPickerSheet({
   const [query, setQuery] = useState('');
   const [usesKeypad, setUsesKeypad] = useState(() => isLongList && hasMostlyNumericNames(sellers));
   const matches = searchByName(sellers, query, seller => seller.name);
-  const newName = findSellerByName(sellers, query) ? '' : cleanText(query);
+  const namedSeller = findSellerByName(allSellers, query);
+  const newName = namedSeller ? '' : cleanText(query);
 
   function selectSeller(sellerId: string) {
     onClose();
@@ -62,6 +63,21 @@ export function SellerPickerSheet({
     showOverlay(close => (
       <SellerFormSheet initialName={newName} onCreated={selectSeller} onClose={close} />
     ));
+
+  // Without this row, the number on a hidden seller's price tag would lead to a similar number.
+  const hiddenSellerRow = namedSeller && !sellers.includes(namedSeller) && (
+    <>
+      <Row
+        title={namedSeller.name}
+        subtitle={t('sellerPicker.hidden')}
+        leading={<IconCircle name="eye-off-outline" isError />}
+        onPress={() =>
+          showOverlay(close => <SellerFormSheet seller={namedSeller} onClose={close} />)
+        }
+      />
+      <Divider />
+    </>
+  );
 
   const noSellerRow = noSeller && query === '' && (
     <>
@@ -118,7 +134,7 @@ export function SellerPickerSheet({
             onPress={() => selectSeller(seller.id)}
           />
         )}
-        header={noSellerRow || undefined}
+        header={hiddenSellerRow || noSellerRow || undefined}
         footer={
           <>
             {matches.length > 0 && <Divider />}

@@ -8,6 +8,7 @@ import { selectCart } from '../selectors/cart';
 import {
   selectCurrency,
   selectOpenOverview,
+  selectQuickItems,
   selectSale,
   selectSellersById,
 } from '../selectors/openEvent';
@@ -78,7 +79,11 @@ export const startSaleEdit =
   (saleId: string): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
-    dispatch(draftChanged(createSaleDraft(getSale(state, saleId), selectCurrency(state))));
+    dispatch(
+      draftChanged(
+        createSaleDraft(getSale(state, saleId), selectCurrency(state), selectQuickItems(state)),
+      ),
+    );
   };
 
 /** Replaces the lines and cash of the sale that `draft` was created from. */

@@ -1,6 +1,6 @@
 import { validateAmount } from '../../domain/money';
 import { getSeller } from '../../domain/sellers';
-import { calculateSellerBalance, validatePayout } from '../../domain/settlement';
+import { calculateSellerBalance, validatePayout, validateReturn } from '../../domain/settlement';
 import type { CashCount, Payout } from '../../domain/types';
 import { throwIfInvalid, ValidationError } from '../../domain/validation';
 import {
@@ -23,8 +23,11 @@ export const recordPayout = (values: Pick<Payout, 'id' | 'sellerId' | 'amountMin
       throw new ValidationError({ code: 'totalsIncomplete' });
     }
     const seller = getSeller(selectSellersById(state), values.sellerId);
-    const { balanceDueMinor } = calculateSellerBalance(ledger, seller);
-    throwIfInvalid(validatePayout(values.amountMinor, balanceDueMinor));
+    const { balanceDueMinor, paidMinor } = calculateSellerBalance(ledger, seller);
+    throwIfInvalid(
+      validatePayout(values.amountMinor, balanceDueMinor) ??
+        validateReturn(values.amountMinor, paidMinor),
+    );
     const payout = { ...values, eventId, createdAt: services.getCurrentTime().toISOString() };
     await repository.createPayout(payout);
     dispatch(eventDetailsSaved({ eventId, payouts: [...ledger.payouts, payout] }));

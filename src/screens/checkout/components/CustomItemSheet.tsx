@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { AmountDisplay } from '../../../components/money/AmountDisplay';
 import { Keypad } from '../../../components/money/Keypad';
+import { guardAgainstDoubleTap } from '../../../components/overlays/doubleTap';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useDiscardGuard } from '../../../components/overlays/useConfirm';
 import { Button } from '../../../components/ui/Button';
@@ -22,6 +23,7 @@ import {
   type CartKind,
 } from '../../../state/selectors/cart';
 import { selectSellersById } from '../../../state/selectors/openEvent';
+import type { CartChange } from '../../../state/thunks/cart';
 import { radius, spacing } from '../../../theme/metrics';
 import { useSellerShades } from '../../../theme/theme';
 import { useCartActions } from '../hooks/useCartActions';
@@ -43,7 +45,8 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
   const activeSeller = useAppSelector(state => selectActiveSeller(state, cartKind));
   const actions = useCartActions(cartKind);
   const input = useLineInput();
-  const [addedLineId, setAddedLineId] = useState<string>();
+  const [lastAddition, setLastAddition] = useState<CartChange | null>(null);
+  const addedLineId = lastAddition?.current.lines.at(-1)?.id;
   const isDirty = input.values !== null || input.description.trim() !== '';
   const guardDiscard = useDiscardGuard(isDirty);
 
@@ -56,7 +59,7 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
   function addTypedLine(sellerId: string): boolean {
     const change = input.values && actions.addLine({ ...input.values, sellerId });
     if (change) {
-      setAddedLineId(change.current.lines.at(-1)?.id);
+      setLastAddition(change);
       input.reset();
     }
     return change !== null;
@@ -69,6 +72,7 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
 
   function submitLine(next?: () => void) {
     const closeAndContinue = () => {
+      guardAgainstDoubleTap();
       onClose();
       next?.();
     };
@@ -90,7 +94,7 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
           <Keypad onKeyPress={input.price.pressKey} />
           <LastAddedLine
             line={cart.lines.find(line => line.id === addedLineId)}
-            onUndo={actions.undoAddLine}
+            onUndo={lineId => lastAddition && actions.undoAddLine(lineId, lastAddition.previous)}
           />
           <SellerKeys cartKind={cartKind} onSelect={selectSeller} />
         </>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { guardAgainstDoubleTap } from '../../../components/overlays/doubleTap';
 import { showToast } from '../../../components/overlays/toast';
-import { removeLines, restoreLines, updateLine } from '../../../domain/cart';
+import { removeLines, restoreDiscount, restoreLines, updateLine } from '../../../domain/cart';
 import { applyCartDiscount, removeCartDiscount } from '../../../domain/discount';
-import type { CartLine, LineValues, QuickItem } from '../../../domain/types';
+import type { Cart, CartLine, LineValues, QuickItem } from '../../../domain/types';
 import { useErrorMessage } from '../../../i18n/hooks';
 import { useAppDispatch } from '../../../state/hooks';
 import type { CartKind } from '../../../state/selectors/cart';
@@ -47,6 +48,7 @@ export function useCartActions(cartKind: CartKind) {
     if (!change || change.current === change.previous) {
       return;
     }
+    guardAgainstDoubleTap();
     const undo = () =>
       applyLineChange(changeCart(cartKind, cart => restoreLines(cart, change.previous, lineIds)));
     showToast({
@@ -63,8 +65,10 @@ export function useCartActions(cartKind: CartKind) {
     addLine: (values: LineValues) => applyLineChange(addCartLine(cartKind, values)),
     updateLine: (lineId: string, changes: Partial<LineValues>) =>
       applyLineChange(changeCart(cartKind, cart => updateLine(cart, lineId, changes))),
-    undoAddLine: (lineId: string) =>
-      applyLineChange(changeCart(cartKind, cart => removeLines(cart, [lineId]))),
+    undoAddLine: (lineId: string, previousCart: Cart) =>
+      applyLineChange(
+        changeCart(cartKind, cart => restoreDiscount(removeLines(cart, [lineId]), previousCart)),
+      ),
     removeLine: (line: CartLine) =>
       removeWithUndo([line], t('cart.removed', { description: line.description })),
     clearCart: (lines: CartLine[]) => removeWithUndo(lines, t('cart.cleared')),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../components/hooks/useToday';
 import { useShowOverlay } from '../../../components/overlays/OverlayProvider';
 import { RowCard } from '../../../components/ui/Card';
 import { IconCircle } from '../../../components/ui/Icon';
@@ -23,6 +24,7 @@ export function CashCountRow({
   const { t } = useTranslation();
   const money = useMoney();
   const showOverlay = useShowOverlay();
+  const today = useToday();
   const getVarianceText = useVarianceText();
 
   function getSubtitle(): string {
@@ -31,7 +33,9 @@ export function CashCountRow({
       const closingCashMinor = calculateClosingCash(endOfDay, openingFloatMinor);
       return closingCashMinor < 0
         ? t('cashCount.startingCashNeeded')
-        : t('cashCount.shouldBeThere', { amount: money.format(closingCashMinor) });
+        : t(endOfDay.date === today ? 'cashCount.shouldBeThere' : 'cashCount.closingCashOfDay', {
+            amount: money.format(closingCashMinor),
+          });
     }
     const cashVarianceMinor = calculateCashVariance(endOfDay, openingFloatMinor, countedCashMinor);
     const { label, amount } = getVarianceText(cashVarianceMinor);

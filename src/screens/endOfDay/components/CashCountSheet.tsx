@@ -9,6 +9,7 @@ import { AmountText } from '../../../components/money/AmountText';
 import { Keypad } from '../../../components/money/Keypad';
 import { useAmountInput, type AmountInput } from '../../../components/money/useAmountInput';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { DividedRows } from '../../../components/ui/Card';
 import { Columns } from '../../../components/ui/Columns';
@@ -88,6 +89,11 @@ export function CashCountSheet({ endOfDay, cashCount, onClose }: CashCountSheetP
           />
         ))}
       </Columns>
+      {endOfDay.paidLaterMinor > 0 && (
+        <Banner
+          message={t('cashCount.paidLater', { amount: money.format(endOfDay.paidLaterMinor) })}
+        />
+      )}
       <View>
         <DividedRows>
           <AmountRow

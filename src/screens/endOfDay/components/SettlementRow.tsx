@@ -19,8 +19,8 @@ interface SettlementRowProps {
 }
 
 export function SettlementRow({ settlement, onOpenStatement }: SettlementRowProps) {
-  const { balance, netEarningsMinor, carryOverMinor } = settlement;
-  const { seller, balanceDueMinor } = balance;
+  const { balance, netEarningsMinor, otherDaysMinor } = settlement;
+  const { seller, balanceDueMinor, paidMinor } = balance;
   const { t } = useTranslation();
   const money = useMoney();
   const showOverlay = useShowOverlay();
@@ -28,17 +28,26 @@ export function SettlementRow({ settlement, onOpenStatement }: SettlementRowProp
   const isSettled = status === 'paid' || status === 'nothingOwed';
   const balanceText = { amount: money.format(Math.abs(balanceDueMinor)) };
   const dayText = t('endOfDay.thisDay', { amount: money.format(netEarningsMinor) });
-  const carryOverText =
-    !isSettled &&
-    carryOverMinor !== 0 &&
-    t(carryOverMinor > 0 ? 'endOfDay.otherDays' : 'endOfDay.alreadyPaid', {
-      amount: money.format(Math.abs(carryOverMinor)),
-    });
+  const needsExplanation = !isSettled && balanceDueMinor !== netEarningsMinor;
+  const differences = [
+    { key: 'otherDays', amountMinor: otherDaysMinor },
+    { key: paidMinor < 0 ? 'returned' : 'alreadyPaid', amountMinor: Math.abs(paidMinor) },
+  ] as const;
+  const explanations = differences
+    .filter(({ amountMinor }) => needsExplanation && amountMinor > 0)
+    .map(({ key, amountMinor }) =>
+      t(`endOfDay.differences.${key}`, { amount: money.format(amountMinor) }),
+    );
 
   return (
     <View style={styles.row}>
       <Touchable
-        label={joinLabel(seller.name, dayText, carryOverText, isSettled && t(`endOfDay.${status}`))}
+        label={joinLabel(
+          seller.name,
+          dayText,
+          ...explanations,
+          isSettled && t(`endOfDay.${status}`),
+        )}
         onPress={onOpenStatement}
         style={styles.seller}
       >
@@ -48,7 +57,11 @@ export function SettlementRow({ settlement, onOpenStatement }: SettlementRowProp
             {seller.name}
           </Text>
           <SecondaryText>{dayText}</SecondaryText>
-          {carryOverText && <SecondaryText color="warning">{carryOverText}</SecondaryText>}
+          {explanations.map(text => (
+            <SecondaryText key={text} color="warning">
+              {text}
+            </SecondaryText>
+          ))}
         </View>
         {isSettled && <Badge icon="check" label={t(`endOfDay.${status}`)} />}
       </Touchable>
