@@ -40,6 +40,20 @@ export async function runFirstLaunchFlow(driver: ScreenDriver) {
   await driver.record('quick-items');
   await driver.tapLabel('quickItems.add');
   await driver.record('new-quick-item');
+  await driver.fill('quickItems.label', 'Book');
+  await driver.pressDigits('2');
+  await driver.tapLabel('common.save');
+  await driver.tap('Book');
+  await driver.tapLabel('quickItems.delete');
+  await driver.record('delete-quick-item');
+  await driver.tapLabel('common.cancel');
+  await driver.closeSheet();
+  await driver.goBack();
+  await driver.tapLabel('settings.eventDetails');
+  await driver.tapLabel('eventForm.currency');
+  await driver.tap('GBP', 'radio');
+  await driver.tapLabel('common.save');
+  await driver.record('currency-change');
 }
 
 export async function runEventsFlow(driver: ScreenDriver) {
@@ -63,6 +77,9 @@ export async function runEventsFlow(driver: ScreenDriver) {
   await driver.tapLabel('tabs.Settings');
   await driver.tapLabel('settings.language');
   await driver.record('language');
+  await driver.closeSheet();
+  await driver.tapLabel('settings.appearance');
+  await driver.record('appearance');
 }
 
 export async function runFailuresFlow(driver: ScreenDriver) {

@@ -1,4 +1,4 @@
-// Together, these flows reach every screen, sheet and dialog in each of its states.
+// Together, these flows reach every screen, sheet and dialog, except the render error screen.
 import { runEventsFlow, runFailuresFlow, runFirstLaunchFlow } from './eventFlows';
 import { runExtremesFlow, runLargeEventFlow } from './limitFlows';
 import { runCheckoutFlow, runHistoryFlow, runSetupFlow, runSettlementFlow } from './saleDayFlows';

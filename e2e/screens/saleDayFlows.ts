@@ -64,6 +64,13 @@ export async function runSetupFlow(driver: ScreenDriver) {
   await driver.tapLabel('sellerForm.delete');
   await driver.record('seller-refusal');
   await driver.closeSheet();
+  await driver.tap('Omar');
+  await driver.tapLabel('sellerForm.delete');
+  await driver.record('delete-seller');
+  await driver.tapLabel('common.cancel');
+  await driver.tapLabel('sellerForm.statement');
+  await driver.record('empty-statement');
+  await driver.goBack();
   await driver.tapLabel('addSellers.title');
   await driver.record('add-sellers');
   await driver.fill('addSellers.label', 'Mona\nrosa\n1-12');
@@ -112,6 +119,9 @@ export async function runSettlementFlow(driver: ScreenDriver) {
   await driver.tapLabel('payout.payOut');
   await driver.record('payout');
   await driver.closeSheet();
+  await driver.tapLabel('statement.paidOn');
+  await driver.record('delete-payout');
+  await driver.tapLabel('common.cancel');
   await driver.tap('Clothes');
   await driver.record('item-sales');
   await driver.goBack();

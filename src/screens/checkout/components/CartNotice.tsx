@@ -24,7 +24,7 @@ export function CartNotice({ label, value, isError = false, onPress }: CartNotic
     >
       <SecondaryText
         color={isError ? 'error' : 'textSecondary'}
-        numberOfLines={2}
+        numberOfLines={3}
         style={styles.label}
       >
         {label}
