@@ -35,9 +35,7 @@ export async function runCheckoutFlow(driver: ScreenDriver) {
   await driver.tapLabel('deal.accept');
   await driver.record('cart-with-deal');
   await driver.tapLabel('deal.remove');
-  await driver.tapLabel('cart.clear');
-  await driver.record('undo');
-  await driver.tapLabel('common.undo');
+
   await driver.tapLabel('cart.pay');
   await driver.pressDigits('5');
   await driver.record('not-enough-cash');
@@ -45,6 +43,9 @@ export async function runCheckoutFlow(driver: ScreenDriver) {
   await driver.record('payment');
   await driver.tapLabel('payment.complete');
   await driver.record('sale-saved');
+  await driver.tap('Book');
+  await driver.tapLabel('cart.clear');
+  await driver.record('undo');
 }
 
 export async function runSetupFlow(driver: ScreenDriver) {
@@ -94,15 +95,16 @@ export async function runHistoryFlow(driver: ScreenDriver) {
   await driver.tap('Record');
   await driver.tap('Record');
   await driver.record('edit-not-enough-cash');
-  await driver.tapLabel('cart.clear');
-  await driver.record('edit-empty');
-  await driver.tapLabel('common.undo');
+
   await driver.tap(driver.t('payment.cashReceived'));
   await driver.tapLabel('payment.exact');
   await driver.record('edit-cash');
   await driver.tapLabel('common.done');
   await driver.tapLabel('common.save');
   await driver.record('edit-confirmation');
+  await driver.tapLabel('common.cancel');
+  await driver.tapLabel('cart.clear');
+  await driver.record('edit-empty');
 }
 
 export async function runSettlementFlow(driver: ScreenDriver) {
