@@ -24,8 +24,7 @@ export interface SellerBalance {
 }
 
 export function calculateSellerBalance(ledger: Ledger, seller: Seller): SellerBalance {
-  const sellerPayouts = ledger.payouts.filter(payout => payout.sellerId === seller.id);
-  return createBalance(ledger, seller, sumPayoutsBySeller(sellerPayouts));
+  return createBalance(ledger, seller, sumPayoutsBySeller(ledger.payouts));
 }
 
 export function calculateSellerBalances(ledger: Ledger): SellerBalance[] {

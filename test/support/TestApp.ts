@@ -1,4 +1,5 @@
-import { selectCart, selectCartTotal } from '../../src/state/selectors/cart';
+import { calculateCartTotal } from '../../src/domain/cart';
+import { selectCart } from '../../src/state/selectors/cart';
 import { selectSellers } from '../../src/state/selectors/openEvent';
 import { createAppStore } from '../../src/state/store';
 import { addCartLine } from '../../src/state/thunks/cart';
@@ -88,7 +89,7 @@ export class TestApp {
   /** Adds one line and pays the cart's total exactly. */
   sell(unitPriceMinor, sellerName = 'Me') {
     this.addLine(unitPriceMinor, sellerName);
-    return this.dispatch(completeSale(selectCartTotal(this.state, 'checkout')));
+    return this.dispatch(completeSale(calculateCartTotal(selectCart(this.state, 'checkout'))));
   }
 
   /**

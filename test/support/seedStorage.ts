@@ -1,5 +1,6 @@
+import { calculateCartTotal } from '../../src/domain/cart';
 import { SELLER_COLORS, SELLER_COLOR_NAMES } from '../../src/domain/sellerColors';
-import { selectCartTotal } from '../../src/state/selectors/cart';
+import { selectCart } from '../../src/state/selectors/cart';
 import { settingsChanged } from '../../src/state/slices/settings';
 import { addCartLine } from '../../src/state/thunks/cart';
 import { createEvent } from '../../src/state/thunks/events';
@@ -58,7 +59,9 @@ export async function seedStorage({
   for (const { lines, cashReceivedMinor, localTime } of sales) {
     services.getCurrentTime = () => new Date(localTime ?? defaultTime);
     lines.forEach(addLine);
-    await dispatch(completeSale(cashReceivedMinor ?? selectCartTotal(app.state, 'checkout')));
+    await dispatch(
+      completeSale(cashReceivedMinor ?? calculateCartTotal(selectCart(app.state, 'checkout'))),
+    );
   }
   services.getCurrentTime = () => defaultTime;
   for (const { seller, amountMinor } of payouts) {

@@ -102,7 +102,7 @@ function DraftPanel({ sale }: { sale: Sale }) {
             label={`${t('payment.cashReceived')} ${money.format(cashReceivedMinor)}`}
             value={
               isShort
-                ? t('payment.notEnoughCash')
+                ? t('validation.notEnoughCash')
                 : t('checkout.change', { amount: money.format(changeMinor) })
             }
             isError={isShort}

@@ -25,7 +25,7 @@ function CashAndChange({ totalMinor, cash }: CashEntryProps) {
   const enteredTone = isShort ? 'error' : 'success';
   const result = isShort
     ? {
-        label: t('payment.notEnoughCash'),
+        label: t('validation.notEnoughCash'),
         amount: t('payment.missing', { amount: money.format(-changeMinor) }),
       }
     : { label: t('payment.changeDue'), amount: money.format(changeMinor) };

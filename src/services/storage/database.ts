@@ -83,12 +83,10 @@ export class Database {
     }
   }
 
-  /** Removes `storageKeys` in the given order. */
-  async remove(storageKeys: string[]): Promise<void> {
+  /** Removes the keys of one `batch` from `splitIntoBatches`. */
+  async remove(batch: string[]): Promise<void> {
     this.assertWritable();
-    for (const batch of splitIntoBatches(storageKeys)) {
-      await this.storage.removeItems(batch);
-    }
+    await this.storage.removeItems(batch);
   }
 
   private assertWritable(): void {

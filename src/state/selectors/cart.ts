@@ -1,4 +1,3 @@
-import { calculateCartTotal } from '../../domain/cart';
 import { countItems } from '../../domain/lines';
 import { getDefaultSeller } from '../../domain/quickItems';
 import type { Cart, QuickItem, Seller } from '../../domain/types';
@@ -16,9 +15,6 @@ export function selectCart(state: RootState, cartKind: CartKind): Cart {
   }
   return cart;
 }
-
-export const selectCartTotal = (state: RootState, cartKind: CartKind) =>
-  calculateCartTotal(selectCart(state, cartKind));
 
 /** Returns the chosen seller, or the first visible one when they are hidden or deleted. */
 export function selectActiveSeller(state: RootState, cartKind: CartKind): Seller {

@@ -11,17 +11,13 @@ import { Button } from '../../../components/ui/Button';
 import { SecondaryText, Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 
+import { calculateCartTotal } from '../../../domain/cart';
 import { calculateLineTotal, calculateSubtotal, countItems } from '../../../domain/lines';
 import { getSeller } from '../../../domain/sellers';
 import type { CartLine, Seller } from '../../../domain/types';
 import { useMoney } from '../../../i18n/hooks';
 import { useAppSelector } from '../../../state/hooks';
-import {
-  selectActiveSeller,
-  selectCart,
-  selectCartTotal,
-  type CartKind,
-} from '../../../state/selectors/cart';
+import { selectActiveSeller, selectCart, type CartKind } from '../../../state/selectors/cart';
 import { selectSellersById } from '../../../state/selectors/openEvent';
 import type { CartChange } from '../../../state/thunks/cart';
 import { radius, spacing } from '../../../theme/metrics';
@@ -51,8 +47,10 @@ export function CustomItemSheet({ cartKind, onPay, onClose }: CustomItemSheetPro
   const guardDiscard = useDiscardGuard(isDirty);
 
   const typedLine = input.values && { ...input.values, sellerId: activeSeller.id };
-  const cartTotalMinor = useAppSelector(state => selectCartTotal(state, cartKind));
-  const totalMinor = typedLine ? calculateSubtotal([...cart.lines, typedLine]) : cartTotalMinor;
+
+  const totalMinor = typedLine
+    ? calculateSubtotal([...cart.lines, typedLine])
+    : calculateCartTotal(cart);
   const itemCount = countItems(cart.lines);
 
   /** Returns false when the cart refuses the typed line, which then stays in the sheet. */

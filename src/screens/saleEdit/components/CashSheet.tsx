@@ -3,6 +3,7 @@ import { useAmountInput } from '../../../components/money/useAmountInput';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Button } from '../../../components/ui/Button';
 import { calculateCartTotal } from '../../../domain/cart';
+import { validatePayment } from '../../../domain/sale';
 import type { Cart } from '../../../domain/types';
 import { TotalDue } from '../../shared/TotalDue';
 import { CashEntry } from '../../shared/CashEntry';
@@ -34,7 +35,7 @@ export function CashSheet({ draft, cashReceivedMinor, onChange, onClose }: CashS
         <Button
           flex={1}
           label={t('common.done')}
-          isDisabled={enteredMinor < totalMinor}
+          isDisabled={validatePayment(draft, enteredMinor) !== null}
           onPress={acceptCash}
         />
       }
